@@ -1,0 +1,43 @@
+import { createIncomingFiles } from "./incomingFiles";
+
+export function createBrowserDrop() {
+  return {
+    subscribe({ onHoverChange, onDrop }) {
+      const controller = new AbortController();
+      // dragenter and dragleave fire for every element that the pointer crosses.
+      let enteredElementCount = 0;
+
+      function setEnteredElementCount(count) {
+        enteredElementCount = Math.max(count, 0);
+        onHoverChange(enteredElementCount > 0);
+      }
+
+      function addFileDragListener(type, listener) {
+        const handleEvent = (event) => {
+          if (!event.dataTransfer.types.includes("Files")) return;
+          event.preventDefault();
+          listener(event.dataTransfer);
+        };
+        window.addEventListener(type, handleEvent, {
+          signal: controller.signal,
+        });
+      }
+
+      addFileDragListener("dragenter", () =>
+        setEnteredElementCount(enteredElementCount + 1),
+      );
+      addFileDragListener("dragleave", () =>
+        setEnteredElementCount(enteredElementCount - 1),
+      );
+      addFileDragListener("dragover", (dataTransfer) => {
+        dataTransfer.dropEffect = "copy";
+      });
+      addFileDragListener("drop", (dataTransfer) => {
+        setEnteredElementCount(0);
+        onDrop(createIncomingFiles(dataTransfer.files));
+      });
+
+      return () => controller.abort();
+    },
+  };
+}

@@ -1,0 +1,15 @@
+/** Downloads the exact bytes at `path`. The caller owns the returned object URL. */
+export async function downloadFile(files, path) {
+  const name = path.split("/").at(-1);
+  const type = name.endsWith(".png") ? "image/png" : "image/jpeg";
+  const uri = URL.createObjectURL(
+    new Blob([await files.readBytes(path)], { type }),
+  );
+
+  const link = document.createElement("a");
+  link.href = uri;
+  link.download = name;
+  link.click();
+
+  return { name, uri };
+}
