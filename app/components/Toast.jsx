@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import AppText from "./AppText";
+import Button from "./Button";
+import styles from "./Toast.styles";
+
+const BASE_DURATION_MS = 5000;
+const DURATION_PER_CHARACTER_MS = 60;
+
+export default function Toast({ toast, onDismiss }) {
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      onDismiss,
+      BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [toast, onDismiss]);
+
+  return (
+    <SafeAreaView style={styles.layer}>
+      <View role="status" style={styles.toast}>
+        <AppText variant="label" style={styles.message}>
+          {toast.message}
+        </AppText>
+        <View style={styles.actions}>
+          {toast.actions.map((action) => (
+            <Button
+              key={action.label}
+              variant="link"
+              isCompact
+              contentStyle={styles.actionContent}
+              {...action}
+            />
+          ))}
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
