@@ -1,3 +1,4 @@
+import { findGreatestCommonDivisor } from "./math";
 import { PRESET_CATALOG } from "./presetCatalog";
 
 const BASIC_PRESET_NAMES = {
@@ -13,13 +14,9 @@ const MAX_WHOLE_RATIO_TERM = 21;
 const LINK_IMAGE_RATIO = 1.91;
 const LINK_IMAGE_RATIO_TOLERANCE = 0.01;
 
-function getGreatestCommonDivisor(a, b) {
-  return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
-}
-
 function createPreset(platform, row) {
   const [id, name, kind, targetWidth, targetHeight, maxBytes] = row;
-  const divisor = getGreatestCommonDivisor(targetWidth, targetHeight);
+  const divisor = findGreatestCommonDivisor(targetWidth, targetHeight);
   return {
     id,
     platform,
@@ -47,6 +44,12 @@ export const PRESETS = PRESET_GROUPS.flatMap((group) => group.presets);
 export function findPreset(presetId) {
   "worklet";
   return PRESETS.find((preset) => preset.id === presetId);
+}
+
+/** Width / height of a platform preset. */
+export function getPresetRatio(presetId) {
+  const { ratioW, ratioH } = findPreset(presetId);
+  return ratioW / ratioH;
 }
 
 function formatDecimalTerm(value) {
