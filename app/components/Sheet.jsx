@@ -1,12 +1,17 @@
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Portal } from "react-native-paper";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useAndroidBack from "../hooks/useAndroidBack";
 import { sizes } from "../theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import styles from "./Sheet.styles";
 
-/** A modal sheet, shown for as long as it is mounted: at the bottom of a phone, centered on wider screens. */
+/**
+ * A modal sheet, shown for as long as it is mounted: at the bottom of a phone, centered on wider screens.
+ * Paper's Modal does not serve here: on iOS its content cannot shrink, so a long sheet would not scroll.
+ */
 export default function Sheet({
   title,
   onDismiss,
@@ -16,27 +21,34 @@ export default function Sheet({
 }) {
   const insets = useSafeAreaInsets();
   const isCentered = useWindowDimensions().width > sizes.contentMaxWidth;
+  const bottomInset = { paddingBottom: insets.bottom };
+  useAndroidBack(onDismiss);
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Back to the screen behind"
-        style={isCentered ? styles.centeredWrapper : styles.bottomWrapper}
-        contentContainerStyle={[
-          styles.container,
-          !isScrollable && styles.fullHeight,
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        entering={FadeIn.duration(150)}
+        onAccessibilityEscape={onDismiss}
+        style={[
+          styles.layer,
+          { paddingTop: insets.top },
+          isCentered && [styles.centeredLayer, bottomInset],
         ]}
       >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={styles.backdrop}
+        />
         <View
-          role="dialog"
-          aria-label={title}
           style={[
             styles.sheet,
-            isCentered
-              ? styles.centeredSheet
-              : { paddingBottom: insets.bottom },
+            isCentered ? styles.centeredSheet : bottomInset,
+            !isScrollable && styles.fullHeight,
           ]}
         >
           <View style={styles.header}>
@@ -67,7 +79,7 @@ export default function Sheet({
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </Modal>
+      </Animated.View>
     </Portal>
   );
 }

@@ -2,28 +2,30 @@ import { StyleSheet } from "react-native";
 import { colors, radii, sizes, spacing } from "../theme";
 
 export default StyleSheet.create({
-  bottomWrapper: {
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
     justifyContent: "flex-end",
-    marginBottom: 0,
-    paddingTop: spacing.xl,
   },
-  centeredWrapper: { alignItems: "center", paddingVertical: spacing.sm },
-  container: {
+  centeredLayer: { justifyContent: "center" },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
     width: "100%",
     maxWidth: sizes.contentMaxWidth,
     maxHeight: 820,
     flexShrink: 1,
-  },
-  fullHeight: { flex: 1 },
-  sheet: {
-    flexGrow: 1,
-    flexShrink: 1,
+    marginTop: spacing.xl,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
     overflow: "hidden",
   },
-  centeredSheet: { borderRadius: radii.lg },
+  centeredSheet: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
+    borderRadius: radii.lg,
+  },
+  fullHeight: { flexGrow: 1 },
   header: {
     flexDirection: "row",
     alignItems: "center",

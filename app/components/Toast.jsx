@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "./AppText";
 import Button from "./Button";
 import styles from "./Toast.styles";
@@ -9,6 +9,8 @@ const BASE_DURATION_MS = 5000;
 const DURATION_PER_CHARACTER_MS = 60;
 
 export default function Toast({ toast, onDismiss }) {
+  const insets = useSafeAreaInsets();
+
   useEffect(() => {
     const timeoutId = setTimeout(
       onDismiss,
@@ -18,7 +20,7 @@ export default function Toast({ toast, onDismiss }) {
   }, [toast, onDismiss]);
 
   return (
-    <SafeAreaView style={styles.layer}>
+    <View style={[styles.layer, { top: insets.top }]}>
       <View role="status" style={styles.toast}>
         <AppText variant="label" style={styles.message}>
           {toast.message}
@@ -35,6 +37,6 @@ export default function Toast({ toast, onDismiss }) {
           ))}
         </View>
       </View>
-    </SafeAreaView>
+    </View>
   );
 }

@@ -14,6 +14,9 @@ export const ErrorCode = {
   ProRequired: "ProRequired",
   NoPhotosReceived: "NoPhotosReceived",
   TooManyPhotos: "TooManyPhotos",
+  RecordWriteFailed: "RecordWriteFailed",
+  RecentEditNotStored: "RecentEditNotStored",
+  StoredDataUnreadable: "StoredDataUnreadable",
 };
 
 const USER_MESSAGES = {
@@ -43,6 +46,12 @@ const USER_MESSAGES = {
     "There were no photos to open. Matboard takes pictures, not links or other files.",
   TooManyPhotos:
     "Matboard takes up to 50 photos at a time. Choose fewer and try again.",
+  RecordWriteFailed:
+    "Matboard couldn't store this change. Check that this device has free storage, then try again.",
+  RecentEditNotStored:
+    "Your picture is saved, but it couldn't be added to Recent edits. Check that this device has free storage.",
+  StoredDataUnreadable:
+    "Some of your edits or settings couldn't be read. Nothing was deleted: restart or update Matboard to see them again.",
 };
 
 /** A failure with a known cause. `message` is technical; `getUserMessage` gives the text to show. */
