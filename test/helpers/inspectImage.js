@@ -1,4 +1,4 @@
-import exifr from "exifr";
+import { parse as parseTags } from "exifr";
 import sharp from "sharp";
 
 /** Format ("jpeg", "png"), stored size, EXIF orientation and the kinds of metadata in an encoded image. */
@@ -66,7 +66,7 @@ export function getMeanDifference(first, second) {
  * Dates stay strings. GPS tags add decimal `latitude` and `longitude`.
  */
 export async function readTags(bytes) {
-  const tags = await exifr.parse(Buffer.from(bytes), {
+  const tags = await parseTags(Buffer.from(bytes), {
     ifd1: true,
     xmp: true,
     iptc: true,

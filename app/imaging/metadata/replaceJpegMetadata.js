@@ -1,0 +1,43 @@
+import { concatBytes, encodeAscii, encodeInteger } from "../formats/bytes";
+import { JpegApplication } from "../formats/containers/jpeg";
+import { JpegMarker, readAllJpegSegments } from "../formats/jpegSegments";
+
+// Version 1.01, square pixels, no thumbnail.
+const JFIF_DATA = [1, 1, 0, 0, 1, 0, 1, 0, 0];
+// A segment's 65,535 bytes, less its length, signature, sequence number and count.
+const MAX_ICC_PART_LENGTH = 65_519;
+
+function encodeSegment({ marker, signature }, ...parts) {
+  const data = concatBytes([encodeAscii(signature), ...parts]);
+  return concatBytes([[0xff, marker], encodeInteger(data.length + 2, 2), data]);
+}
+
+function encodeIccSegments(iccBytes) {
+  const partCount = Math.ceil(iccBytes.length / MAX_ICC_PART_LENGTH);
+  return Array.from({ length: partCount }, (_, index) => {
+    const start = index * MAX_ICC_PART_LENGTH;
+    const part = iccBytes.subarray(start, start + MAX_ICC_PART_LENGTH);
+    return encodeSegment(JpegApplication.Icc, [index + 1, partCount], part);
+  });
+}
+
+/** The segments that code the picture, each scan with its entropy-coded data. */
+function listImageParts(bytes) {
+  const segments = readAllJpegSegments(bytes);
+  return segments.flatMap(({ marker, start, end }, index) => {
+    if (marker >= JpegMarker.APP0) return [];
+    const partEnd = marker === JpegMarker.SOS ? segments[index + 1].start : end;
+    return [bytes.subarray(start, partEnd)];
+  });
+}
+
+/** Rebuilds a complete YCbCr or gray JPEG with only the given blocks, and nothing after EOI. */
+export function replaceJpegMetadata(bytes, { exifBytes, iccBytes }) {
+  return concatBytes([
+    [0xff, JpegMarker.SOI],
+    encodeSegment(JpegApplication.Jfif, JFIF_DATA),
+    ...(exifBytes ? [encodeSegment(JpegApplication.Exif, exifBytes)] : []),
+    ...(iccBytes ? encodeIccSegments(iccBytes) : []),
+    ...listImageParts(bytes),
+  ]);
+}
