@@ -4,6 +4,8 @@
  * template:   selects the layout function and the drawing
  * presetId:   the size that the platform recommends here; it also supplies the safe zones
  * ratioRange: the [min, max] width/height that a feed or board shows uncropped
+ * actionRow:  the center x of each icon under a post
+ * actionRail: the icons down the right edge, top first
  * Lengths are points on a screen 390 pt wide.
  */
 export const MOCKUPS_BY_TAB = {
@@ -61,6 +63,7 @@ export const MOCKUPS_BY_TAB = {
       label: "Instagram",
       template: "fullWidthFeed",
       presetId: "instagram-portrait",
+      actionRow: { heart: 26, comment: 70, send: 114, bookmark: 365 },
       ratioRange: [3 / 4, 1.91],
     },
     {
@@ -68,6 +71,13 @@ export const MOCKUPS_BY_TAB = {
       label: "X",
       template: "gutterFeed",
       presetId: "x-post",
+      actionRow: {
+        comment: 75,
+        repost: 151,
+        heart: 227,
+        bookmark: 330,
+        upload: 365,
+      },
       ratioRange: [3 / 4, 2],
     },
     {
@@ -75,6 +85,7 @@ export const MOCKUPS_BY_TAB = {
       label: "Facebook",
       template: "fullWidthFeed",
       presetId: "facebook-portrait",
+      actionRow: { thumb: 65, comment: 195, forward: 325 },
       ratioRange: [4 / 5, 3],
     },
     {
@@ -82,6 +93,7 @@ export const MOCKUPS_BY_TAB = {
       label: "LinkedIn",
       template: "fullWidthFeed",
       presetId: "linkedin-portrait",
+      actionRow: { thumb: 49, comment: 146, repost: 244, send: 341 },
       ratioRange: [4 / 5, 3],
     },
     {
@@ -89,6 +101,7 @@ export const MOCKUPS_BY_TAB = {
       label: "Threads",
       template: "gutterFeed",
       presetId: "threads-portrait",
+      actionRow: { heart: 75, comment: 123, repost: 171, send: 219 },
       ratioRange: [9 / 16, 10],
     },
     {
@@ -96,6 +109,14 @@ export const MOCKUPS_BY_TAB = {
       label: "Bluesky",
       template: "gutterFeed",
       presetId: "bluesky-post",
+      actionRow: {
+        comment: 75,
+        repost: 145,
+        heart: 215,
+        bookmark: 295,
+        upload: 330,
+        more: 365,
+      },
       ratioRange: [1 / 2, Infinity],
     },
   ],
@@ -111,12 +132,14 @@ export const MOCKUPS_BY_TAB = {
       label: "Reels",
       template: "reel",
       presetId: "instagram-reel",
+      actionRail: ["heart", "comment", "repost", "send"],
     },
     {
       id: "tiktok",
       label: "TikTok",
       template: "reel",
       presetId: "tiktok-post",
+      actionRail: ["heart", "comment", "bookmark", "forward"],
       isAvatarOnRail: true,
     },
     {
@@ -124,6 +147,7 @@ export const MOCKUPS_BY_TAB = {
       label: "Shorts",
       template: "reel",
       presetId: "youtube-shorts",
+      actionRail: ["thumb", "comment", "forward", "repost"],
     },
   ],
   Masonry: [

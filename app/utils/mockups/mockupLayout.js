@@ -58,7 +58,7 @@ function computeChannelLayout({ presetId }, ratio) {
     pictureRect: getCoverRect(uploadRect, ratio),
     avatarRect,
     mediaRadius: 12,
-    contentBottom: getBottom(avatarRect) + 48,
+    contentBottom: getBottom(avatarRect) + 58,
   };
 }
 

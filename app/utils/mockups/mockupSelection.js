@@ -1,4 +1,4 @@
-import { orderBy, partition } from "es-toolkit";
+import { orderBy, partition, uniq } from "es-toolkit";
 import { getCanvasRatio } from "../outputSize";
 import { findPreset, getPresetRatio } from "../presets";
 
@@ -18,13 +18,14 @@ function hasSamePresetField(field, mockup, session) {
   );
 }
 
-/** The mockup that a tab starts on: the preset's own, else its platform's, else one for its kind. */
-export function findInitialMockup(mockups, session) {
-  return findBestMatch(mockups, [
+/** Moves the mockup that a tab starts on to the front: the preset's own, else its platform's, else one for its kind. */
+export function orderMockups(mockups, session) {
+  const initialMockup = findBestMatch(mockups, [
     (mockup) => mockup.presetId === session.presetId,
     (mockup) => hasSamePresetField("platform", mockup, session),
     (mockup) => hasSamePresetField("kind", mockup, session),
   ]);
+  return uniq([initialMockup, ...mockups]);
 }
 
 /**

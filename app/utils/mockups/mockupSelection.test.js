@@ -1,7 +1,7 @@
 import { createSession } from "../session";
 import { MOCKUPS_BY_TAB, findMockup } from "./mockupCatalog";
 import {
-  findInitialMockup,
+  orderMockups,
   getSlideRatio,
   selectMockupSessions,
 } from "./mockupSelection";
@@ -11,7 +11,7 @@ function createPresetSession(presetId, slideCount = 1) {
   return { ...createSession(photo), presetId, slideCount };
 }
 
-describe("findInitialMockup", () => {
+describe("orderMockups", () => {
   test.each([
     ["Immersive", "instagram-reel", "reels"],
     ["Immersive", "tiktok-post", "tiktok"],
@@ -23,12 +23,10 @@ describe("findInitialMockup", () => {
     ["Profile", "linkedin-avatar", "linkedin-header"],
     ["Profile", "youtube-banner", "youtube-channel"],
     ["Profile", "mastodon-header", "x-header"],
-  ])("in %s with %s returns %s", (tabName, presetId, expected) => {
+  ])("in %s with %s starts on %s", (tabName, presetId, expected) => {
     const session = createPresetSession(presetId);
 
-    expect(findInitialMockup(MOCKUPS_BY_TAB[tabName], session).id).toBe(
-      expected,
-    );
+    expect(orderMockups(MOCKUPS_BY_TAB[tabName], session)[0].id).toBe(expected);
   });
 });
 

@@ -37,12 +37,13 @@ export function intersectRects(a, b) {
   };
 }
 
-export function scaleRect({ x, y, width, height }, scale) {
+/** Scales a rect into a view's position and size. Whole points keep a pager's slides aligned. */
+export function getScaledBox({ x, y, width, height }, scale) {
   return {
-    x: x * scale,
-    y: y * scale,
-    width: width * scale,
-    height: height * scale,
+    left: Math.round(x * scale),
+    top: Math.round(y * scale),
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
   };
 }
 
