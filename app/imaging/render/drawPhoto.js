@@ -9,6 +9,7 @@ import { withResources } from "./resourceScope";
 import { ClipOp, MipmapMode } from "./skiaEnums";
 
 const UNCROPPED_OPACITY = 0.32;
+const WHOLE_SOURCE = { x: 0, y: 0, w: 1, h: 1 };
 
 function getColorEffects({ picture, session }) {
   "worklet";
@@ -18,14 +19,14 @@ function getColorEffects({ picture, session }) {
   };
 }
 
-/** Maps `image`, which shows `picture.region`, so that the session's crop fills `targetRect`. */
-function getImageMatrix({ picture, session }, image, targetRect) {
+/** Maps `image`, which shows `region` of the source, so that the session's crop fills `targetRect`. */
+function getImageMatrix(session, { image, region }, targetRect) {
   "worklet";
   const regionRect = {
-    x: picture.region.x * session.sourceWidth,
-    y: picture.region.y * session.sourceHeight,
-    width: picture.region.w * session.sourceWidth,
-    height: picture.region.h * session.sourceHeight,
+    x: region.x * session.sourceWidth,
+    y: region.y * session.sourceHeight,
+    width: region.w * session.sourceWidth,
+    height: region.h * session.sourceHeight,
   };
   return multiplyMatrices(
     getSourceMatrix(session, targetRect),
@@ -52,15 +53,15 @@ function getCoverRect({ photoRect, windowRect }) {
 
 function drawBackdrop(context) {
   "worklet";
-  const { canvas, picture, layout, track } = context;
-  const { backdrop } = picture;
-  const shader = track(createLinearShader(backdrop, MipmapMode.None));
+  const { canvas, picture, session, layout, track } = context;
+  const backdrop = { image: picture.backdrop, region: WHOLE_SOURCE };
+  const shader = track(createLinearShader(backdrop.image, MipmapMode.None));
   canvas.save();
   canvas.clipRect(layout.windowRect, ClipOp.Intersect, false);
   if (!picture.hasAlpha) {
     canvas.clipRect(layout.photoRect, ClipOp.Difference, false);
   }
-  canvas.concat(getImageMatrix(context, backdrop, getCoverRect(layout)));
+  canvas.concat(getImageMatrix(session, backdrop, getCoverRect(layout)));
   canvas.drawPaint(createImagePaint(context, shader, getColorEffects(context)));
   canvas.restore();
 }
@@ -81,8 +82,8 @@ export function drawPadding(context) {
 
 export function drawPhoto(context) {
   "worklet";
-  const { canvas, picture, layout } = context;
-  const matrix = getImageMatrix(context, picture.image, layout.photoRect);
+  const { canvas, picture, session, layout } = context;
+  const matrix = getImageMatrix(session, picture, layout.photoRect);
   canvas.save();
   canvas.clipRect(layout.windowRect, ClipOp.Intersect, false);
   canvas.clipRect(layout.photoRect, ClipOp.Intersect, false);
@@ -96,7 +97,7 @@ export function drawUncroppedPhoto(Skia, canvas, picture, session, size) {
   withResources((track) => {
     const context = { Skia, canvas, picture, session, track };
     const frameRect = { x: 0, y: 0, width: size.width, height: size.height };
-    const matrix = getImageMatrix(context, picture.image, frameRect);
+    const matrix = getImageMatrix(session, picture, frameRect);
     canvas.save();
     canvas.clipRect(frameRect, ClipOp.Difference, false);
     drawImage(context, picture.image, matrix, {

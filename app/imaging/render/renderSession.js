@@ -14,7 +14,7 @@ import { withResources } from "./resourceScope";
  * - image: an upright SkImage with no color profile attached
  * - region: the normalized rect of the upright source that `image` shows
  * - hasAlpha: whether `image` may be transparent
- * - backdrop: `createBackdrop(Skia, image)`; only blur padding reads it
+ * - backdrop: `createBackdrop` of the whole source, whatever `region` is; only blur padding reads it
  * - colorProfile: what the values in `image` mean, or null for sRGB
  * - keepsColorProfile: true to draw in `colorProfile`, false to convert to sRGB
  * - metadata: the display strings for the camera caption

@@ -1,0 +1,120 @@
+import {
+  readAcCoefficients,
+  writeAcCoefficients,
+  writeSymbol,
+  writeValue,
+} from "./blockCoding";
+import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
+import { reencodeEdgeBlock } from "./edgeBlock";
+import { createEncodeTable, END_OF_BLOCK } from "./huffmanTable";
+import { copyBits, createBitWriter, reserveBits } from "./scanBits";
+
+// Ten blocks, at under 32 bits a coefficient.
+const MAX_MCU_BIT_COUNT = 10 * BLOCK_LENGTH * 32;
+
+/** Returns `writeBlock(column, row)`, which appends that block of one component of the output. */
+function createBlockWriter(job, writer, componentIndex) {
+  "worklet";
+  const { plan, words, coefficientMap, outputFrame, cutsRight, cutsBottom } =
+    job;
+  const { reversesX, reversesY, transposes } = plan;
+  const { samplingX, samplingY, quantization, dcTable, acTable } =
+    outputFrame.components[componentIndex];
+  const { columnCount, rowCount, dcValues, acStarts, acEnds, acDecodeTable } =
+    job.blockIndexes[componentIndex];
+  const sampleWidth = Math.ceil(
+    (outputFrame.width * samplingX * BLOCK_SIDE) / outputFrame.mcuWidth,
+  );
+  const sampleHeight = Math.ceil(
+    (outputFrame.height * samplingY * BLOCK_SIDE) / outputFrame.mcuHeight,
+  );
+  const dcEncodeTable = createEncodeTable(dcTable);
+  const acEncodeTable = createEncodeTable(acTable);
+  const canCopyBits =
+    !(reversesX || reversesY || transposes) &&
+    acTable === job.sourceFrame.components[componentIndex].acTable;
+  const block = new Int16Array(BLOCK_LENGTH);
+  let previousDc = 0;
+
+  function writeDc(dcValue) {
+    writeValue(writer, dcEncodeTable, 0, dcValue - previousDc);
+    previousDc = dcValue;
+  }
+
+  function getSourceSlot(column, row) {
+    const x = transposes ? row : column;
+    const y = transposes ? column : row;
+    return (
+      (reversesY ? rowCount - 1 - y : y) * columnCount +
+      (reversesX ? columnCount - 1 - x : x)
+    );
+  }
+
+  return function writeBlock(column, row) {
+    const visibleWidth = sampleWidth - column * BLOCK_SIDE;
+    const visibleHeight = sampleHeight - row * BLOCK_SIDE;
+    if (visibleWidth <= 0 || visibleHeight <= 0) {
+      // This block only pads its MCU, so it is flat and takes nothing from the source.
+      writeDc(previousDc);
+      writeSymbol(writer, acEncodeTable, END_OF_BLOCK);
+      return;
+    }
+
+    const slot = getSourceSlot(column, row);
+    const isCut =
+      (cutsRight && visibleWidth < BLOCK_SIDE) ||
+      (cutsBottom && visibleHeight < BLOCK_SIDE);
+    if (canCopyBits && !isCut) {
+      writeDc(dcValues[slot]);
+      copyBits(writer, words, acStarts[slot], acEnds[slot]);
+      return;
+    }
+
+    block[0] = dcValues[slot];
+    let lastIndex = readAcCoefficients(
+      words,
+      acStarts[slot],
+      acDecodeTable,
+      coefficientMap,
+      block,
+    );
+    if (isCut) {
+      reencodeEdgeBlock(block, quantization, visibleWidth, visibleHeight);
+      lastIndex = BLOCK_LENGTH - 1;
+    }
+    writeDc(block[0]);
+    writeAcCoefficients(writer, acEncodeTable, block, lastIndex);
+  };
+}
+
+/** Encodes every MCU of `job.outputFrame` and returns the bit writer. */
+export function writeScan(job) {
+  "worklet";
+  const { components, mcuColumnCount, mcuRowCount } = job.outputFrame;
+  const writer = createBitWriter(job.words.length * 32);
+  const blockWriters = components.map((_, index) =>
+    createBlockWriter(job, writer, index),
+  );
+
+  function writeMcu(mcuColumn, mcuRow) {
+    reserveBits(writer, MAX_MCU_BIT_COUNT);
+    for (let index = 0; index < components.length; index++) {
+      const { samplingX, samplingY } = components[index];
+      for (let y = 0; y < samplingY; y++) {
+        for (let x = 0; x < samplingX; x++) {
+          blockWriters[index](
+            mcuColumn * samplingX + x,
+            mcuRow * samplingY + y,
+          );
+        }
+      }
+    }
+  }
+
+  for (let mcuRow = 0; mcuRow < mcuRowCount; mcuRow++) {
+    for (let mcuColumn = 0; mcuColumn < mcuColumnCount; mcuColumn++) {
+      writeMcu(mcuColumn, mcuRow);
+    }
+  }
+  return writer;
+}
