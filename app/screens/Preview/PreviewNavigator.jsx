@@ -2,8 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWindowDimensions } from "react-native";
 import PreviewTabBar from "../../components/preview/PreviewTabBar";
 import { PREVIEW_TABS } from "../../components/preview/previewTabs";
-import { useLiveSession } from "../../hooks/useLiveSession";
-import { useWatermarkAssets } from "../../hooks/useWatermarkAssets";
+import useEdit from "../../hooks/useEdit";
 import PreviewTab from "./PreviewTab";
 
 // A phone on its side has no height to spare, so its tabs stand at the left.
@@ -15,11 +14,7 @@ export default function PreviewNavigator({ picture, session }) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const hasSideTabs = isWide && height < MIN_HEIGHT_FOR_BOTTOM_TABS;
-  const edit = {
-    session,
-    picture: useWatermarkAssets(picture, session.watermark),
-    liveSession: useLiveSession(session),
-  };
+  const edit = useEdit({ picture, session });
 
   return (
     <Tabs.Navigator
