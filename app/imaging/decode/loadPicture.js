@@ -1,0 +1,88 @@
+import { omit } from "es-toolkit";
+
+import { clamp } from "../../utils/math";
+import { createImageFromRaster } from "../raster";
+import { getReduction, getSizeRect, limitSize, scaleSize } from "../rects";
+import {
+  computeSaliencyMap,
+  SALIENCY_INPUT_SIDE,
+} from "../saliency/computeSaliencyMap";
+
+const WORKING_LONG_SIDE = 2048;
+// A panorama gets a longer copy, or a crop of it would be a blur. Twice 2048 is the texture limit of old GPUs.
+const PANORAMA_RATIO = 2;
+const MAX_PANORAMA_FACTOR = 2;
+// Halving needs no resampling, which is worth a copy that is this much smaller.
+const MAX_HALVING_LOSS = 0.1;
+
+function getWorkingSize(photo, longSide) {
+  const photoLongSide = Math.max(photo.width, photo.height);
+  const elongation =
+    photoLongSide / Math.min(photo.width, photo.height) / PANORAMA_RATIO;
+  const panoramaFactor = clamp(Math.sqrt(elongation), 1, MAX_PANORAMA_FACTOR);
+  const scale = Math.min(1, (longSide * panoramaFactor) / photoLongSide);
+  const halvingScale = 2 ** Math.floor(Math.log2(scale));
+  return scaleSize(
+    photo,
+    halvingScale >= scale * (1 - MAX_HALVING_LOSS) ? halvingScale : scale,
+  );
+}
+
+/** The fields of a Picture that are plain data. Worklets copy them, so they hold nothing that drawing does not read. */
+export function describePicture(photo, colorProfile) {
+  return {
+    region: { x: 0, y: 0, w: 1, h: 1 },
+    hasAlpha: photo.hasAlpha,
+    colorProfile: colorProfile && omit(colorProfile, ["iccBytes"]),
+    keepsColorProfile: false,
+    metadata: omit(photo.metadata, ["tags", "location"]),
+  };
+}
+
+/** Decodes the Picture that the screen draws. `longSide` is at most 2048, and doubles for a long panorama. */
+export async function loadPicture(
+  { codec, runner, skia },
+  photo,
+  longSide = WORKING_LONG_SIDE,
+) {
+  // Every size starts from the same decode, so that the editor and a batch find the same subject.
+  const bounds = getSizeRect(photo);
+  const region = {
+    rect: bounds,
+    bounds,
+    size: getWorkingSize(photo, WORKING_LONG_SIDE),
+  };
+  const source = await codec.decode(photo, {
+    bounds,
+    reduction: getReduction(region),
+    isDraft: true,
+  });
+  const image = await source.readRegion(region).finally(source.close);
+
+  const { workingCopy, saliencyInput, backdrop } = await runner.run(
+    "preparePicture",
+    {
+      image,
+      hasAlpha: photo.hasAlpha,
+      size: getWorkingSize(photo, Math.min(longSide, WORKING_LONG_SIDE)),
+      saliencySize: limitSize(photo, SALIENCY_INPUT_SIDE),
+    },
+  );
+  return {
+    ...describePicture(photo, source.colorProfile),
+    image: createImageFromRaster(skia, workingCopy),
+    backdrop: createImageFromRaster(skia, backdrop),
+    saliencyMap: computeSaliencyMap(
+      saliencyInput.pixels,
+      saliencyInput.width,
+      saliencyInput.height,
+    ),
+    fontSet: null,
+    logoImage: null,
+  };
+}
+
+export function disposePicture(picture) {
+  picture.image.dispose();
+  picture.backdrop.dispose();
+}

@@ -1,0 +1,99 @@
+import { range } from "es-toolkit";
+
+import { rotateSize } from "../../utils/aspectRatio";
+import { computeLayout, getSourceMatrix } from "../../utils/canvasLayout";
+import { getCropBox } from "../../utils/cropGeometry";
+import { clamp } from "../../utils/math";
+import { getOutputSize } from "../../utils/outputSize";
+import {
+  clampRect,
+  getSizeRect,
+  resizeRect,
+  roundRectOutward,
+  scaleSize,
+  transformRect,
+} from "../rects";
+import { invertMatrix } from "../render/matrix";
+
+// The upper limit bounds each runtime's memory. Below the lower one, a job's setup costs more than it saves.
+const MAX_TILE_PIXELS = 2_000_000;
+const MIN_TILE_PIXELS = 200_000;
+const TILES_PER_RUNTIME = 2;
+// What the renderer's cubic filter reads beyond a straightened tile.
+const FILTER_MARGIN = 3;
+
+function splitInterval(start, length, count) {
+  const getEdge = (index) => start + Math.round((index * length) / count);
+  return range(count).map((index) => [
+    getEdge(index),
+    getEdge(index + 1) - getEdge(index),
+  ]);
+}
+
+/** Cuts `rect` into nearly square whole-pixel tiles, enough to keep `runtimeCount` runtimes busy. */
+export function splitIntoTiles(rect, runtimeCount) {
+  const pixelCount = rect.width * rect.height;
+  const tilePixels = clamp(
+    pixelCount / (runtimeCount * TILES_PER_RUNTIME),
+    MIN_TILE_PIXELS,
+    MAX_TILE_PIXELS,
+  );
+  const tileCount = Math.max(1, Math.round(pixelCount / tilePixels));
+  const columnCount = clamp(
+    Math.round(rect.width / Math.sqrt(tilePixels)),
+    1,
+    tileCount,
+  );
+  const columns = splitInterval(rect.x, rect.width, columnCount);
+  const rows = splitInterval(
+    rect.y,
+    rect.height,
+    Math.ceil(tileCount / columnCount),
+  );
+  return rows.flatMap(([y, height]) =>
+    columns.map(([x, width]) => ({ x, y, width, height })),
+  );
+}
+
+/** Extends `rect` to the pixel grid of the whole source at `scale`, which every tile shares. */
+function getStraightenedRegion(rect, sourceSize, scale) {
+  const scaledSize = scaleSize(sourceSize, scale);
+  const scaledRect = clampRect(
+    roundRectOutward(resizeRect(rect, sourceSize, scaledSize), FILTER_MARGIN),
+    getSizeRect(scaledSize),
+  );
+  return {
+    rect: resizeRect(scaledRect, scaledSize, sourceSize),
+    size: { width: scaledRect.width, height: scaledRect.height },
+  };
+}
+
+/**
+ * The Region of the source that `tileRect` of the canvas shows. Its size is the size on the canvas,
+ * so the renderer copies the pixels; only a straightened photo is sampled again.
+ */
+export function getTileRegion(session, tileRect) {
+  const { photoRect, windowRect } = computeLayout(
+    session,
+    getOutputSize(session),
+  );
+  const canvasToSource = invertMatrix(getSourceMatrix(session, photoRect));
+
+  function mapToSource(canvasRect) {
+    const rect = transformRect(canvasRect, canvasToSource);
+    if (session.straighten === 0)
+      return { rect, size: rotateSize(canvasRect, session.rotation) };
+    const scale =
+      photoRect.width / rotateSize(getCropBox(session), session.rotation).width;
+    const sourceSize = {
+      width: session.sourceWidth,
+      height: session.sourceHeight,
+    };
+    return getStraightenedRegion(rect, sourceSize, Math.min(1, scale));
+  }
+
+  return {
+    ...mapToSource(clampRect(tileRect, clampRect(windowRect, photoRect))),
+    bounds: roundRectOutward(mapToSource(photoRect).rect),
+  };
+}

@@ -1,0 +1,56 @@
+import { range } from "es-toolkit";
+
+import { getOutputSize, getSlideSize } from "../../utils/outputSize";
+import { getRelativeRect } from "../rects";
+import { getTileRegion, splitIntoTiles } from "./planTiles";
+
+function normalizeRect({ x, y, width, height }, { sourceWidth, sourceHeight }) {
+  return {
+    x: x / sourceWidth,
+    y: y / sourceHeight,
+    w: width / sourceWidth,
+    h: height / sourceHeight,
+  };
+}
+
+/** After a failure it starts no more items, and waits for the running ones, which still use the caller's images. */
+async function processConcurrently(items, concurrency, processItem) {
+  const queue = [...items];
+  const errors = [];
+  async function drainQueue() {
+    while (queue.length > 0 && errors.length === 0) {
+      await processItem(queue.shift()).catch((error) => errors.push(error));
+    }
+  }
+  await Promise.all(range(concurrency).map(drainQueue));
+  if (errors.length > 0) throw errors[0];
+}
+
+/** Draws one file of `session` into `encoder`, tile by tile. Slides are rects of one canvas, so they join exactly. */
+export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
+  const slideSize = getSlideSize(session);
+  const slideRect = { ...slideSize, x: slideIndex * slideSize.width, y: 0 };
+
+  async function drawTile(tileRect) {
+    const region = getTileRegion(session, tileRect);
+    const tile = await runner.run("renderTile", {
+      image: await scene.source.readRegion(region),
+      picture: {
+        ...scene.picture,
+        region: normalizeRect(region.rect, session),
+      },
+      assets: scene.assets,
+      session,
+      size: getOutputSize(session),
+      tileRect,
+    });
+    await encoder.writeTile(tile, getRelativeRect(tileRect, slideRect));
+  }
+
+  // One more than there are runtimes, so that the next region is ready when one becomes idle.
+  return processConcurrently(
+    splitIntoTiles(slideRect, runner.runtimeCount),
+    runner.runtimeCount + 1,
+    drawTile,
+  );
+}
