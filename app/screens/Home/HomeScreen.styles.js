@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export default StyleSheet.create({
+  body: { flex: 1 },
+  landscapeBody: { flexDirection: "row-reverse" },
+  scroller: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});
