@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import Button from "../../components/Button";
+import Chip from "../../components/Chip";
+import ChipRow from "../../components/ChipRow";
+import { useAppStore } from "../../context/AppContext";
+import { isItemLoading } from "../../stores/batchItems";
+import { countResults } from "../../utils/batchResults";
+import { FORMAT_NAMES, TIER_NAMES } from "../../utils/exportCatalog";
+import styles from "./BatchFooter.styles";
+import BatchResult from "./BatchResult";
+import BatchSummary from "./BatchSummary";
+import useRunBatch from "./useRunBatch";
+
+/** The last run's result, then the tier, the format and Start batch. `isCompact` leaves only the last row. */
+export default function BatchFooter({ isCompact }) {
+  const navigation = useNavigation();
+  const { items, settings, isEdited, updateSettings } = useAppStore("batch");
+  const runBatch = useRunBatch();
+  const hasResult = countResults(items).pending === 0;
+  const isFinished = hasResult && !isEdited;
+
+  function renderChoices(field, namesByValue) {
+    return Object.entries(namesByValue).map(([value, name]) => (
+      <View key={value} style={styles.growingItem}>
+        <Chip
+          label={name}
+          isSelected={settings[field] === value}
+          onPress={() => updateSettings({ [field]: value })}
+        />
+      </View>
+    ));
+  }
+
+  return (
+    <View style={styles.footer}>
+      {!isCompact && (
+        <>
+          {hasResult && <BatchResult />}
+          {!isFinished && <BatchSummary />}
+          <ChipRow label="Quality">
+            {renderChoices("exportTier", TIER_NAMES)}
+          </ChipRow>
+        </>
+      )}
+      <View style={styles.actionRow}>
+        <ChipRow label="Format">
+          {renderChoices("format", FORMAT_NAMES)}
+        </ChipRow>
+        {isFinished ? (
+          <Button
+            label="Done"
+            onPress={() => navigation.goBack()}
+            style={styles.growingItem}
+          />
+        ) : (
+          <Button
+            label="Start batch"
+            disabled={items.some(isItemLoading)}
+            onPress={() => runBatch(items)}
+            style={styles.growingItem}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

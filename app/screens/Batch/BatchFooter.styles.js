@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { sizes, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  footer: {
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+    paddingBottom: spacing.md,
+  },
+  actionRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  growingItem: { flexGrow: 1 },
+});
