@@ -5,6 +5,7 @@ import { getSlideSize } from "../../utils/outputSize";
 import { listOutputSessions } from "../../utils/sizeSets";
 import { writeMetadata } from "../metadata/writeMetadata";
 import { encodeCanvas } from "./encodeCanvas";
+import { exportLosslessly } from "./losslessExport";
 import { openScene } from "./openScene";
 import { renderSlide } from "./renderSlide";
 
@@ -37,7 +38,9 @@ export async function renderFiles(services, photo, editSession, onFile) {
 
   try {
     for (const output of outputs) {
-      const { bytes, iccBytes, isLossless } = await renderOutput(output);
+      const { bytes, iccBytes, isLossless } =
+        (await exportLosslessly(services, photo, output.session)) ??
+        (await renderOutput(output));
       const policy = getMetadataPolicy(output.session);
       await onFile({
         ...output,
