@@ -1,18 +1,13 @@
 import { rotateSize } from "./aspectRatio";
 import { getCropBox } from "./cropGeometry";
-import { convertToRadians, fitRectInside, snapToInteger } from "./math";
+import {
+  convertToRadians,
+  fitRectInside,
+  roundRect,
+  snapToInteger,
+} from "./math";
 
 const CAPTION_HEIGHT_PCT = 12;
-
-function roundRect({ x, y, width, height }) {
-  "worklet";
-  return {
-    x: Math.round(x),
-    y: Math.round(y),
-    width: Math.max(1, Math.round(width)),
-    height: Math.max(1, Math.round(height)),
-  };
-}
 
 /**
  * Positions the border's window, the photo and the caption on a canvas of `size` physical pixels.

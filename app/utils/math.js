@@ -34,3 +34,13 @@ export function fitRectInside(aspectRatio, bounds) {
 export function findGreatestCommonDivisor(a, b) {
   return b === 0 ? a : findGreatestCommonDivisor(b, a % b);
 }
+
+export function roundRect({ x, y, width, height }) {
+  "worklet";
+  return {
+    x: Math.round(x),
+    y: Math.round(y),
+    width: Math.max(1, Math.round(width)),
+    height: Math.max(1, Math.round(height)),
+  };
+}

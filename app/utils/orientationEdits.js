@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import { getCropBox, isMirrored, resizeCrop, setCropBox } from "./cropGeometry";
 import { getCropFraction, snapCropToPixels } from "./pixelCrop";
 import { reframeSession } from "./sessionEdits";
@@ -9,15 +10,42 @@ export function convertScreenAngle(session, degrees) {
   return isMirrored(session) ? 0 - degrees : degrees;
 }
 
-/** Turns the photo by `quarterTurns` clockwise as seen on screen. A locked frame stays as it is. */
-export function rotateSession(session, quarterTurns = 1, saliencyMap = null) {
+/** The session's rotation after `quarterTurns` clockwise as seen on screen. */
+export function getTurnedRotation(session, quarterTurns) {
+  "worklet";
   const degrees = convertScreenAngle(session, quarterTurns * 90) % 360;
-  const rotation = (session.rotation + degrees + 360) % 360;
+  return (session.rotation + degrees + 360) % 360;
+}
+
+function setRotation(session, rotation, saliencyMap) {
   const rotateFrame = (sizeSession) =>
     reframeSession(sizeSession, { rotation }, saliencyMap);
   return {
     ...rotateFrame(session),
     extraSizes: mapExtraSizes(session, rotateFrame),
+  };
+}
+
+/** Turns the photo. A locked frame stays as it is. */
+export function rotateSession(session, quarterTurns = 1, saliencyMap = null) {
+  return setRotation(
+    session,
+    getTurnedRotation(session, quarterTurns),
+    saliencyMap,
+  );
+}
+
+/** The session to commit after a gesture has turned `session` into `movedSession`. */
+export function finishCropGesture(session, movedSession, saliencyMap) {
+  const snapped = snapCropToPixels(movedSession);
+  if (snapped.rotation !== session.rotation) {
+    const { extraSizes } = setRotation(session, snapped.rotation, saliencyMap);
+    return { ...snapped, isCropPlaced: true, extraSizes };
+  }
+  return {
+    ...snapped,
+    isCropPlaced:
+      session.isCropPlaced || !isEqual(snapped.cropRect, session.cropRect),
   };
 }
 

@@ -71,3 +71,11 @@ export function formatSize({ width, height }) {
   "worklet";
   return `${width}×${height}`;
 }
+
+/** For example "1080×1350", or "3 slides of 1080×1350". */
+export function formatOutputSize(session) {
+  const size = formatSize(getSlideSize(session));
+  return session.slideCount > 1
+    ? `${session.slideCount} slides of ${size}`
+    : size;
+}

@@ -85,6 +85,15 @@ export function getPixelCrop(session) {
 export function snapCropToPixels(session) {
   "worklet";
   const { x, y, width, height } = getPixelCrop(session);
+  if (session.straighten !== 0) {
+    // A straightened crop is resampled, so only its size has to be whole.
+    const box = getCropBox(session);
+    return setCropBox(session, {
+      ...box,
+      width: Math.min(width, box.width),
+      height: Math.min(height, box.height),
+    });
+  }
   return setCropBox(session, {
     centerX: x + width / 2,
     centerY: y + height / 2,

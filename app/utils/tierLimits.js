@@ -59,3 +59,9 @@ export function assertExportAllowed(session, isPro) {
       `Export requires Pro: lock=${lock}`,
     );
 }
+
+/** Starts a new session on Social where Original is locked, so that its first Save works. */
+export function selectAllowedTier(session, isPro) {
+  const isLocked = !isPro && listProLocks(session).includes("resolution");
+  return isLocked ? { ...session, exportTier: "social" } : session;
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../theme";
+
+export default StyleSheet.create({
+  card: {
+    minWidth: 88,
+    alignItems: "center",
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selectedCard: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSurface,
+  },
+  name: { marginTop: 6, fontSize: 12, textAlign: "center" },
+  detail: { fontVariant: ["tabular-nums"], textAlign: "center" },
+  badge: { position: "absolute", top: 5, right: 6 },
+});

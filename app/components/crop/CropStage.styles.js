@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+
+export default StyleSheet.create({
+  stage: { ...StyleSheet.absoluteFill },
+  frame: { position: "absolute", pointerEvents: "none" },
+});

@@ -1,0 +1,69 @@
+import { View } from "react-native";
+import { useAppStore } from "../../context/AppContext";
+import useProGate from "../../hooks/useProGate";
+import { describeExportMetadata } from "../../utils/metadataPolicy";
+import { listProLocks } from "../../utils/tierLimits";
+import AppText from "../AppText";
+import OptionRow from "../OptionRow";
+import SwitchRow from "../SwitchRow";
+import MetadataFacts from "./MetadataFacts";
+import styles from "./Panel.styles";
+
+const MODE_LABELS = {
+  keepCameraDate: "Keep camera and date",
+  keepAll: "Keep location",
+  stripAll: "Strip all",
+};
+
+/** With `describesPhoto` false it speaks of photos in general, as a batch needs. */
+export default function MetadataPanel({ edit, describesPhoto = true }) {
+  const { session, commitSession } = edit;
+  const metadata = describesPhoto ? edit.photo.metadata : null;
+  const getGateProps = useProGate();
+  const keepLocation = useAppStore(
+    "preferences",
+    (state) => state.keepLocation,
+  );
+  const updatePreferences = useAppStore(
+    "preferences",
+    (state) => state.updatePreferences,
+  );
+  const tierName =
+    session.exportTier === "social" ? "Social optimized" : "Original full size";
+
+  return (
+    <View style={styles.panel}>
+      {metadata && <MetadataFacts metadata={metadata} />}
+      <View
+        role="radiogroup"
+        aria-label="What the saved file keeps"
+        style={styles.panel}
+      >
+        {Object.entries(MODE_LABELS).map(([metadataMode, label]) => {
+          const changed = { ...session, metadataMode };
+          return (
+            <OptionRow
+              key={metadataMode}
+              label={label}
+              isSelected={metadataMode === session.metadataMode}
+              {...getGateProps(listProLocks(changed).includes("stripAll"), () =>
+                commitSession(changed),
+              )}
+            />
+          );
+        })}
+      </View>
+      <AppText variant="caption" tone="textMuted">
+        {`Saving as ${tierName}. ${describeExportMetadata(session, metadata)}`}
+      </AppText>
+      {(session.metadataMode === "keepAll" || keepLocation) && (
+        <SwitchRow
+          label="Remember for new photos"
+          description="Photos you open later will keep their location too"
+          value={keepLocation}
+          onValueChange={(value) => updatePreferences({ keepLocation: value })}
+        />
+      )}
+    </View>
+  );
+}

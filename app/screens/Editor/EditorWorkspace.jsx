@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
+import DropTarget from "../../components/DropTarget";
+import Screen from "../../components/Screen";
+import { useStores } from "../../context/AppContext";
+import useEdit from "../../hooks/useEdit";
+import useKeyboardShortcuts from "../../hooks/useKeyboardShortcuts";
+import EditorHeader from "./EditorHeader";
+import styles from "./EditorWorkspace.styles";
+import ExportSheet from "./export/ExportSheet";
+import SaveProgress from "./export/SaveProgress";
+import useSave from "./export/useSave";
+import PhoneLayout from "./PhoneLayout";
+import TabletLayout from "./TabletLayout";
+
+const MIN_TABLET_SIDE = 700;
+
+export default function EditorWorkspace(editProps) {
+  const navigation = useNavigation();
+  const { editor } = useStores();
+  const edit = useEdit(editProps);
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const [isExportOpen, setIsExportOpen] = useState(false);
+
+  function openExport() {
+    Keyboard.dismiss();
+    setIsExportOpen(true);
+  }
+
+  function closeExport() {
+    setIsExportOpen(false);
+  }
+
+  function openPreview() {
+    navigation.navigate("Preview");
+  }
+
+  const savePhoto = useSave({ onSaved: closeExport });
+
+  useKeyboardShortcuts({
+    onSave: savePhoto,
+    onPreview: openPreview,
+    onUndo: () => editor.getState().undo(),
+    onRedo: () => editor.getState().redo(),
+  });
+
+  return (
+    <Screen>
+      <View aria-hidden={isExportOpen} style={styles.workspace}>
+        <EditorHeader
+          hasExportMode={isTablet}
+          onExport={openExport}
+          onPreview={openPreview}
+        />
+        <View style={styles.progressSlot}>
+          {!isExportOpen && <SaveProgress />}
+        </View>
+        {isTablet ? (
+          <TabletLayout edit={edit} />
+        ) : (
+          <PhoneLayout
+            edit={edit}
+            isLandscape={width > height}
+            onExport={openExport}
+          />
+        )}
+      </View>
+      {isExportOpen && (
+        <ExportSheet edit={edit} onSave={savePhoto} onDismiss={closeExport} />
+      )}
+      <DropTarget />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import Button from "../../../components/Button";
+import CropSheet from "../../../components/CropSheet";
+import ExportOptions from "../../../components/ExportOptions";
+import Sheet from "../../../components/Sheet";
+import { useAppStore } from "../../../context/AppContext";
+import { getPresetName } from "../../../utils/presets";
+import { updateSize } from "../../../utils/sizeSets";
+import ExportSummary from "./ExportSummary";
+import SaveProgress from "./SaveProgress";
+import SizeSet from "./SizeSet";
+
+export default function ExportSheet({ edit, onSave, onDismiss }) {
+  const { photo, picture, session, commitSession } = edit;
+  const isSaving = useAppStore(
+    "editor",
+    (state) => state.saveProgress !== null,
+  );
+  const [adjustedOutput, setAdjustedOutput] = useState(null);
+
+  function finishAdjusting(output) {
+    commitSession(updateSize(session, output));
+    setAdjustedOutput(null);
+  }
+
+  const footer = (
+    <>
+      <ExportSummary photo={photo} session={session} />
+      <SaveProgress />
+      <Button label="Save to Photos" loading={isSaving} onPress={onSave} />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet title="Export" onDismiss={onDismiss} footer={footer}>
+        <ExportOptions session={session} onChange={commitSession} />
+        <SizeSet edit={edit} onAdjust={setAdjustedOutput} />
+      </Sheet>
+      {adjustedOutput && (
+        <CropSheet
+          hasPadding
+          title={getPresetName(adjustedOutput.presetId)}
+          photo={photo}
+          picture={picture}
+          session={adjustedOutput}
+          onDone={finishAdjusting}
+          onDismiss={() => setAdjustedOutput(null)}
+        />
+      )}
+    </>
+  );
+}

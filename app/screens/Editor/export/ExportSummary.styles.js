@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../../../theme";
+
+export default StyleSheet.create({
+  summary: { gap: 2 },
+  headline: {
+    minHeight: 20,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.sm,
+    backgroundColor: colors.accentSurface,
+    overflow: "hidden",
+  },
+});

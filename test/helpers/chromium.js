@@ -1,0 +1,29 @@
+const which = require("which");
+
+const EXECUTABLE_NAMES = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome",
+];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(", ")} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+/** Playwright launch options for the installed Chromium. */
+function getLaunchOptions() {
+  return { executablePath: findChromium(), args: ["--disable-quic"] };
+}
+
+module.exports = { getLaunchOptions };
