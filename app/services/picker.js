@@ -1,12 +1,10 @@
 import * as ImagePicker from "expo-image-picker";
 import { AppError, ErrorCode } from "../utils/errors";
+import { createIncomingFile } from "./incomingFiles";
 
 function getIncomingFiles(result) {
   const assets = result?.assets ?? [];
-  return assets.map(({ uri, fileName }) => ({
-    uri,
-    name: fileName ?? "Photo",
-  }));
+  return assets.map(({ uri, fileName }) => createIncomingFile(uri, fileName));
 }
 
 export function createPicker() {

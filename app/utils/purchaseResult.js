@@ -9,20 +9,27 @@ export const PurchaseStatus = {
   Revoked: "revoked",
   Offline: "offline",
   Refused: "refused",
+  Unverified: "unverified",
+  NotConfigured: "notConfigured",
 };
+
+const NOTHING_TO_RESTORE =
+  "Nothing to restore. This store account doesn't own Pro.";
 
 const USER_MESSAGES = {
   [PurchaseStatus.Owned]: "Pro is unlocked.",
   [PurchaseStatus.Pending]:
     "Your purchase is waiting for approval. Pro unlocks as soon as the store confirms it.",
   [PurchaseStatus.Cancelled]: null,
-  [PurchaseStatus.NotFound]:
-    "Nothing to restore. This store account hasn't bought Pro.",
-  [PurchaseStatus.Revoked]:
-    "Nothing to restore. This store account no longer owns Pro.",
+  [PurchaseStatus.NotFound]: NOTHING_TO_RESTORE,
+  [PurchaseStatus.Revoked]: NOTHING_TO_RESTORE,
   [PurchaseStatus.Offline]: "No connection, try again.",
   [PurchaseStatus.Refused]:
     "The store couldn't complete this. Please try again.",
+  [PurchaseStatus.Unverified]:
+    "The store's receipt couldn't be verified. Try Restore Purchases in a moment.",
+  [PurchaseStatus.NotConfigured]:
+    "Pro can't be bought in this version of Matboard.",
 };
 
 /** Returns the text to show after Buy or Restore Purchases, or null when the user cancelled. */

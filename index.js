@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import App from "./app/App";
+import { createDeviceServices } from "./app/services/deviceServices";
+
+const services = createDeviceServices();
+
+registerRootComponent(function Root() {
+  return <App services={services} />;
+});
