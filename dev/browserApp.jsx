@@ -5,10 +5,12 @@ import DevPanel from "./components/DevPanel";
 import SavedPhotosDialog from "./components/SavedPhotosDialog";
 import StoreControls from "./components/StoreControls";
 import StoreSignInDialog from "./components/StoreSignInDialog";
+import { keepCanvasesSrgb } from "./keepCanvasesSrgb";
 import { createStandInStore } from "./standInStore";
 
 export async function createDevApp() {
   await LoadSkiaWeb({ locateFile: () => canvasKitUri });
+  keepCanvasesSrgb();
 
   // Skia's web build reads the CanvasKit global on import, so these modules must evaluate after it has loaded.
   const { default: App } = require("../app/App");

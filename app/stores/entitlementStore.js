@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { PurchaseStatus } from "../utils/purchaseResult";
 import { createStoredRecord } from "./storedRecord";
 
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 const FREE_ENTITLEMENT = { isPro: false, purchaseRef: "", restoredAt: null };
 

@@ -34,7 +34,7 @@ export default function BrowserControls({ standInStore }) {
           onPress={() => chooseAndSendPhotos(sendShare)}
         />
         <DevButton
-          label="Photos, from a cold start"
+          label="Photos at a cold start"
           onPress={() => chooseAndSendPhotos(sendColdShare)}
         />
         <DevButton label="Only a link" onPress={sendLink} />

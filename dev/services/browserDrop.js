@@ -1,6 +1,15 @@
 import { createIncomingFiles } from "./incomingFiles";
 
+// Left alone, a browser navigates to a file that is dropped on a screen with no drop target.
+function refuseFileDrag(event) {
+  if (!event.dataTransfer.types.includes("Files")) return;
+  event.preventDefault();
+  event.dataTransfer.dropEffect = "none";
+}
+
 export function createBrowserDrop() {
+  window.addEventListener("dragover", refuseFileDrag);
+
   return {
     subscribe({ onHoverChange, onDrop }) {
       const controller = new AbortController();

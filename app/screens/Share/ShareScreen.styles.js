@@ -1,0 +1,22 @@
+import { StyleSheet } from "react-native";
+import { sizes, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  body: {
+    flex: 1,
+    justifyContent: "center",
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  landscapeBody: { flexDirection: "row", gap: spacing.xl },
+  summary: {
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: "center",
+    gap: spacing.xs,
+  },
+  landscapeSummary: { width: "32%" },
+  centeredText: { textAlign: "center" },
+  action: { marginTop: spacing.md },
+});

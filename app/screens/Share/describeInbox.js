@@ -1,0 +1,29 @@
+function describeFailures(failures) {
+  return failures.length === 1
+    ? `${failures[0].name} couldn't be opened.`
+    : `${failures.length} files couldn't be opened.`;
+}
+
+/** Returns the `title` and the `detail` line under the thumbnails. */
+export function describeInbox({ queuedFiles, photos, failures }) {
+  const photoCount = photos.length + queuedFiles.length;
+  if (photoCount === 0) {
+    const title =
+      failures.length === 1
+        ? failures[0].reason
+        : "These photos couldn't be opened.";
+    return {
+      title,
+      detail: "Matboard opens JPEG, PNG, HEIC, WebP, AVIF and GIF.",
+    };
+  }
+
+  const title = photoCount === 1 ? "1 photo" : `${photoCount} photos`;
+  if (queuedFiles.length > 0) return { title, detail: "Opening…" };
+  if (failures.length > 0) return { title, detail: describeFailures(failures) };
+  if (photoCount > 1)
+    return { title, detail: "Crop, frame and watermark them together." };
+
+  const [{ width, height, format }] = photos;
+  return { title, detail: `${width}×${height} · ${format.toUpperCase()}` };
+}
