@@ -1,32 +1,45 @@
-// A value is stored as its size in bits, then those bits, inverted when it is negative.
+// A JPEG stores a value as its size in bits and then those bits, inverted when it is negative.
+// Blocks hold that form, packed as `bits << 4 | size`, so moving a coefficient needs no arithmetic.
+// The two AC loops run millions of times on Hermes, which cannot inline, so they call nothing per value.
 import { BLOCK_LENGTH } from "./coefficientOrder";
 import { END_OF_BLOCK, SIXTEEN_ZEROS } from "./huffmanTable";
-import { peekBits, writeBits } from "./scanBits";
+import { writeBits } from "./scanBits";
 
-/** The value in the top `size` bits of `bits`. */
+export function packValue(value) {
+  "worklet";
+  const size = 32 - Math.clz32(value < 0 ? -value : value);
+  const bits = value < 0 ? value - 1 + (1 << size) : value;
+  return (bits << 4) | size;
+}
+
 export function decodeValue(bits, size) {
   "worklet";
   if (size === 0) return 0;
-  const value = bits >>> (32 - size);
-  return bits < 0 ? value : value + 1 - (1 << size);
+  return bits >> (size - 1) ? bits : bits + 1 - (1 << size);
 }
 
-export function writeValue(writer, encodeTable, zeroCount, value) {
+export function unpackValue(packedValue) {
   "worklet";
-  const signMask = value >> 31;
-  const size = 32 - Math.clz32((value ^ signMask) - signMask);
-  const valueBits = (value + signMask) & ((1 << size) - 1);
-  const entry = encodeTable[(zeroCount << 4) | size];
-  writeBits(writer, ((entry >> 8) << size) | valueBits, (entry & 0xff) + size);
+  return decodeValue(packedValue >> 4, packedValue & 15);
 }
 
-export function writeSymbol(writer, encodeTable, symbol) {
+export function writeDcDifference(writer, encodeTable, difference) {
   "worklet";
-  writeBits(writer, encodeTable[symbol] >> 8, encodeTable[symbol] & 0xff);
+  const packedValue = packValue(difference);
+  const size = packedValue & 15;
+  const entry = encodeTable[size];
+  const code = ((entry >> 8) << size) | (packedValue >> 4);
+  writeBits(writer, code, (entry & 0xff) + size);
+}
+
+export function writeEndOfBlock(writer, encodeTable) {
+  "worklet";
+  const entry = encodeTable[END_OF_BLOCK];
+  writeBits(writer, entry >> 8, entry & 0xff);
 }
 
 /**
- * Decodes the already validated AC coefficients at bit `start` into the zeroed `block`, through
+ * Reads the already validated AC coefficients at bit `start` into the zeroed `block`, through
  * `coefficientMap`. Returns the highest zigzag index written.
  */
 export function readAcCoefficients(
@@ -37,41 +50,60 @@ export function readAcCoefficients(
   block,
 ) {
   "worklet";
-  const { targetIndexes, signs } = coefficientMap;
+  const { targetIndexes, negationMasks } = coefficientMap;
   let position = start;
   let lastIndex = 0;
   for (let index = 1; index < BLOCK_LENGTH; index++) {
-    const bits = peekBits(words, position);
+    const wordIndex = position >>> 5;
+    const shift = position & 31;
+    const bits =
+      (words[wordIndex] << shift) |
+      ((words[wordIndex + 1] >>> 1) >>> (31 - shift));
     const entry = decodeTable[bits >>> 16];
-    if ((entry & 0xff) === END_OF_BLOCK) break;
     const codeLength = entry >> 8;
     const size = entry & 15;
     position += codeLength + size;
     index += (entry >> 4) & 15;
 
-    const targetIndex = targetIndexes[index];
-    block[targetIndex] = signs[index] * decodeValue(bits << codeLength, size);
-    if (targetIndex > lastIndex) lastIndex = targetIndex;
+    if (size > 0) {
+      const valueBits =
+        ((bits << codeLength) ^ negationMasks[index]) >>> (32 - size);
+      const targetIndex = targetIndexes[index];
+      block[targetIndex] = (valueBits << 4) | size;
+      if (targetIndex > lastIndex) lastIndex = targetIndex;
+    } else if ((entry & 0xff) === END_OF_BLOCK) {
+      break;
+    }
   }
   return lastIndex;
 }
 
-/** Encodes the AC coefficients of `block`, none of which lies past `lastIndex`, and zeroes them. */
+/** Encodes the AC coefficients of `block` and zeroes them. The last nonzero one is at `lastIndex`. */
 export function writeAcCoefficients(writer, encodeTable, block, lastIndex) {
   "worklet";
-  let previousIndex = 0;
+  const { words } = writer;
+  let { position } = writer;
+  // The zero count in the position that it has in a symbol.
+  let zeroRun = 0;
   for (let index = 1; index <= lastIndex; index++) {
-    const value = block[index];
-    if (value === 0) continue;
-    let zeroCount = index - previousIndex - 1;
-    for (; zeroCount >= 16; zeroCount -= 16) {
-      writeSymbol(writer, encodeTable, SIXTEEN_ZEROS);
+    const packedValue = block[index];
+    if (packedValue === 0 && zeroRun < SIXTEEN_ZEROS) {
+      zeroRun += 0x10;
+      continue;
     }
-    writeValue(writer, encodeTable, zeroCount, value);
+    const size = packedValue & 15;
+    const entry = encodeTable[zeroRun | size];
+    const bitCount = (entry & 0xff) + size;
+    const bits =
+      (((entry >> 8) << size) | (packedValue >> 4)) << (32 - bitCount);
+    const wordIndex = position >>> 5;
+    const shift = position & 31;
+    words[wordIndex] |= bits >>> shift;
+    if (shift + bitCount > 32) words[wordIndex + 1] = bits << (32 - shift);
+    position += bitCount;
     block[index] = 0;
-    previousIndex = index;
+    zeroRun = 0;
   }
-  if (previousIndex < BLOCK_LENGTH - 1) {
-    writeSymbol(writer, encodeTable, END_OF_BLOCK);
-  }
+  writer.position = position;
+  if (lastIndex < BLOCK_LENGTH - 1) writeEndOfBlock(writer, encodeTable);
 }

@@ -25,16 +25,16 @@ export const ZIGZAG_ORDER = createZigzagOrder();
 export function createCoefficientMap({ reversesX, reversesY, transposes }) {
   "worklet";
   const targetIndexes = new Uint8Array(BLOCK_LENGTH);
-  const signs = new Int8Array(BLOCK_LENGTH);
+  const negationMasks = new Int8Array(BLOCK_LENGTH);
   ZIGZAG_ORDER.forEach((rowMajorIndex, index) => {
     const frequencyX = rowMajorIndex % BLOCK_SIDE;
     const frequencyY = Math.floor(rowMajorIndex / BLOCK_SIDE);
-    const signX = reversesX && frequencyX % 2 === 1 ? -1 : 1;
-    const signY = reversesY && frequencyY % 2 === 1 ? -1 : 1;
-    signs[index] = signX * signY;
+    const negatesX = reversesX && frequencyX % 2 === 1;
+    const negatesY = reversesY && frequencyY % 2 === 1;
+    negationMasks[index] = negatesX === negatesY ? 0 : ~0;
     targetIndexes[index] = transposes
       ? ZIGZAG_ORDER.indexOf(frequencyX * BLOCK_SIDE + frequencyY)
       : index;
   });
-  return { targetIndexes, signs };
+  return { targetIndexes, negationMasks };
 }

@@ -1,4 +1,5 @@
 import { clamp } from "../../utils/math";
+import { packValue, unpackValue } from "./blockCoding";
 import { BLOCK_LENGTH, BLOCK_SIDE, ZIGZAG_ORDER } from "./coefficientOrder";
 import { MAX_COEFFICIENT } from "./indexBlocks";
 
@@ -46,7 +47,7 @@ function replaceHiddenSamples(samples, visibleWidth, visibleHeight) {
 /**
  * Encodes a block that the crop cuts through again, in place, from its visible samples alone.
  * Copying it would leave up to seven cropped-away columns or rows in the file.
- * `block` and `quantization` are in zigzag order.
+ * `block` and `quantization` are in zigzag order. Returns the index of the last nonzero coefficient.
  */
 export function reencodeEdgeBlock(
   block,
@@ -58,15 +59,19 @@ export function reencodeEdgeBlock(
   const values = new Array(BLOCK_LENGTH).fill(0);
   const transposed = new Array(BLOCK_LENGTH).fill(0);
   for (let index = 0; index < BLOCK_LENGTH; index++) {
-    values[ZIGZAG_ORDER[index]] = block[index] * quantization[index];
+    values[ZIGZAG_ORDER[index]] =
+      unpackValue(block[index]) * quantization[index];
   }
   transformRows(values, INVERSE_DCT, transposed);
   transformRows(transposed, INVERSE_DCT, values);
   replaceHiddenSamples(values, visibleWidth, visibleHeight);
   transformRows(values, FORWARD_DCT, transposed);
   transformRows(transposed, FORWARD_DCT, values);
+  let lastIndex = 0;
   for (let index = 0; index < BLOCK_LENGTH; index++) {
     const value = Math.round(values[ZIGZAG_ORDER[index]] / quantization[index]);
-    block[index] = clamp(value, -MAX_COEFFICIENT, MAX_COEFFICIENT);
+    block[index] = packValue(clamp(value, -MAX_COEFFICIENT, MAX_COEFFICIENT));
+    if (value !== 0) lastIndex = index;
   }
+  return lastIndex;
 }

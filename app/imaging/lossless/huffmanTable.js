@@ -21,13 +21,24 @@ function isValidSymbol(symbol, tableClass) {
 }
 
 /** Whether the codes of `table` fit in 16 bits without the all-ones code, which JPEG reserves. */
-export function fitsCodeSpace(table) {
+function fitsCodeSpace(table) {
   "worklet";
   const usedSpace = table.reduce(
     (sum, { length }) => sum + (CODE_SPACE >> length),
     0,
   );
   return usedSpace < CODE_SPACE;
+}
+
+/** Whether decoders accept `table`. They ignore unused AC symbols, but a DC symbol must be a size alone. */
+export function isValidTable(table, tableClass) {
+  "worklet";
+  const symbols = table.map((entry) => entry.symbol);
+  return (
+    fitsCodeSpace(table) &&
+    new Set(symbols).size === symbols.length &&
+    (tableClass === TableClass.AC || symbols.every((symbol) => symbol <= 15))
+  );
 }
 
 /** Adds `start` and `end`: the range of 16-bit values that begin with the entry's code. */

@@ -39,8 +39,10 @@ function readComponentBlocks(words, start, blockIndex, firstSlot) {
     for (let column = 0; column < samplingX; column++) {
       const bits = peekBits(words, position);
       const entry = dcDecodeTable[bits >>> 16];
-      const acStart = position + (entry >> 8) + (entry & 15);
-      dcValue += decodeValue(bits << (entry >> 8), entry & 15);
+      const codeLength = entry >> 8;
+      const size = entry & 15;
+      const acStart = position + codeLength + size;
+      dcValue += decodeValue((bits << codeLength) >>> (32 - size), size);
       position = skipAcCoefficients(words, acStart, blockIndex);
       if (entry === 0 || position === -1) return -1;
       if (dcValue > MAX_COEFFICIENT || dcValue < -1 - MAX_COEFFICIENT)

@@ -1,6 +1,6 @@
 import { JpegMarker, readJpegSegments } from "../formats/jpegSegments";
 import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
-import { fitsCodeSpace, MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
+import { isValidTable, MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
 
 const MAX_BLOCKS_PER_MCU = 10;
 const SAMPLING_FACTORS = [1, 2, 4];
@@ -36,10 +36,8 @@ function readHuffmanTables(payloads) {
           table.push({ symbol: payload[offset++], length });
         }
       }
-      const hasUniqueSymbols =
-        new Set(table.map((entry) => entry.symbol)).size === table.length;
       const isValid =
-        offset <= payload.length && hasUniqueSymbols && fitsCodeSpace(table);
+        offset <= payload.length && isValidTable(table, payload[start] >> 4);
       tables[payload[start]] = isValid ? table : null;
     }
   }

@@ -1,12 +1,14 @@
 import {
+  packValue,
   readAcCoefficients,
+  unpackValue,
   writeAcCoefficients,
-  writeSymbol,
-  writeValue,
+  writeDcDifference,
+  writeEndOfBlock,
 } from "./blockCoding";
 import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
 import { reencodeEdgeBlock } from "./edgeBlock";
-import { createEncodeTable, END_OF_BLOCK } from "./huffmanTable";
+import { createEncodeTable } from "./huffmanTable";
 import { copyBits, createBitWriter, reserveBits } from "./scanBits";
 
 // Ten blocks, at under 32 bits a coefficient.
@@ -37,7 +39,7 @@ function createBlockWriter(job, writer, componentIndex) {
   let previousDc = 0;
 
   function writeDc(dcValue) {
-    writeValue(writer, dcEncodeTable, 0, dcValue - previousDc);
+    writeDcDifference(writer, dcEncodeTable, dcValue - previousDc);
     previousDc = dcValue;
   }
 
@@ -56,7 +58,7 @@ function createBlockWriter(job, writer, componentIndex) {
     if (visibleWidth <= 0 || visibleHeight <= 0) {
       // This block only pads its MCU, so it is flat and takes nothing from the source.
       writeDc(previousDc);
-      writeSymbol(writer, acEncodeTable, END_OF_BLOCK);
+      writeEndOfBlock(writer, acEncodeTable);
       return;
     }
 
@@ -70,7 +72,6 @@ function createBlockWriter(job, writer, componentIndex) {
       return;
     }
 
-    block[0] = dcValues[slot];
     let lastIndex = readAcCoefficients(
       words,
       acStarts[slot],
@@ -79,10 +80,15 @@ function createBlockWriter(job, writer, componentIndex) {
       block,
     );
     if (isCut) {
-      reencodeEdgeBlock(block, quantization, visibleWidth, visibleHeight);
-      lastIndex = BLOCK_LENGTH - 1;
+      block[0] = packValue(dcValues[slot]);
+      lastIndex = reencodeEdgeBlock(
+        block,
+        quantization,
+        visibleWidth,
+        visibleHeight,
+      );
     }
-    writeDc(block[0]);
+    writeDc(isCut ? unpackValue(block[0]) : dcValues[slot]);
     writeAcCoefficients(writer, acEncodeTable, block, lastIndex);
   };
 }
