@@ -1,17 +1,7 @@
 // Native surfaces have no color space, so Skia converts nothing there. Images therefore arrive
 // untagged and every conversion is explicit: { sourceTransfer, matrix, targetTransfer }.
+import { SRGB_TRANSFER } from "../formats/color/transferCurves";
 import { invertMatrix, transformVector } from "./matrix";
-
-// ICC parametric curve: linear = x < d ? c·x + f : (a·x + b)^g + e
-const SRGB_TRANSFER = {
-  g: 2.4,
-  a: 1 / 1.055,
-  b: 0.055 / 1.055,
-  c: 1 / 12.92,
-  d: 0.04045,
-  e: 0,
-  f: 0,
-};
 
 /** The conversion from the picture's image to the canvas, or null when none is needed. */
 export function getPhotoConversion({ colorProfile, keepsColorProfile }) {

@@ -26,13 +26,22 @@ export function createLinearShader(image, mipmapMode) {
 }
 
 // An image shader, because drawImageRect ignores mipmaps.
-function createResamplingShader(image, [a, b, , c, d]) {
+function createImageShader(image, matrix) {
   "worklet";
+  const { Clamp } = TileMode;
+  if (isPixelAligned(image, matrix)) {
+    return image.makeShaderOptions(
+      Clamp,
+      Clamp,
+      FilterMode.Nearest,
+      MipmapMode.None,
+    );
+  }
+  const [a, b, , c, d] = matrix;
   const scale = Math.min(Math.hypot(a, c), Math.hypot(b, d));
   if (scale < MIN_CUBIC_SCALE) {
     return createLinearShader(image, MipmapMode.Linear);
   }
-  const { Clamp } = TileMode;
   return image.makeShaderCubic(Clamp, Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
 }
 
@@ -53,7 +62,7 @@ export function drawImage(context, image, matrix, colorEffects) {
       createImagePaint(context, null, colorEffects),
     );
   } else {
-    const shader = track(createResamplingShader(image, matrix));
+    const shader = track(createImageShader(image, matrix));
     canvas.concat(matrix);
     canvas.drawRect(
       { x: 0, y: 0, width: image.width(), height: image.height() },

@@ -21,8 +21,8 @@ float3 decode(float3 value, float4 gabe, float3 cdf) {
 
 float3 encode(float3 value, float4 gabe, float3 cdf) {
   float3 curve = (pow(max(value - gabe.w, 0.0), 1.0 / gabe.xxx) - gabe.z) / gabe.y;
-  float3 line = (value - cdf.z) / max(cdf.x, 1e-6);
-  return mix(line, curve, greaterThanEqual(value, float3(cdf.x * cdf.y + cdf.z)));
+  float3 line = saturate((value - cdf.z) / max(cdf.x, 1e-4));
+  return mix(line, curve, step(cdf.x * cdf.y + cdf.z, value));
 }
 
 half4 main(float2 position) {

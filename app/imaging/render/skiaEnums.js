@@ -2,7 +2,7 @@
 // A test compares these values with the package's own enums.
 export const AlphaType = { Opaque: 1, Premul: 2, Unpremul: 3 };
 export const BlendMode = { Clear: 0, Src: 1 };
-export const BlurStyle = { Normal: 0, Outer: 2 };
+export const BlurStyle = { Outer: 2 };
 export const ClipOp = { Difference: 0, Intersect: 1 };
 export const ColorType = { RGBA_8888: 4 };
 export const FilterMode = { Nearest: 0, Linear: 1 };
