@@ -3,7 +3,7 @@ import { compact, difference, uniq } from "es-toolkit";
 // Files here stay while a store refers to them.
 const RETAINED_DIRECTORIES = ["photos", "logos", "cache/thumbnails"];
 // Files here never outlive a launch.
-const TEMPORARY_DIRECTORIES = ["cache/exports", "cache/decodes"];
+const EXPORT_DIRECTORY = "cache/exports";
 
 export function listSessionPaths(session) {
   return compact([session.sourceUri, session.watermark.logoPath]);
@@ -69,7 +69,7 @@ export function createFileRetention({ services, stores }) {
       ...RETAINED_DIRECTORIES.map((directory) =>
         sweepDirectory(directory, hasUnreadableData),
       ),
-      ...TEMPORARY_DIRECTORIES.map((directory) => files.deletePath(directory)),
+      files.deletePath(EXPORT_DIRECTORY),
       hasPendingFiles ? null : files.deleteIncomingCopies(),
     ]);
   }

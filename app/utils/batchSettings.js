@@ -2,7 +2,8 @@
 import { isEqual, pick, xor } from "es-toolkit";
 import { createSession, NEUTRAL_COLOR } from "./session";
 import { selectPadMode, selectPreset } from "./sessionEdits";
-import { mapExtraSizes, toggleExtraSize } from "./sizeSets";
+import { selectPadModeForAllSizes } from "./sizeSetPadding";
+import { toggleExtraSize } from "./sizeSets";
 
 const SHARED_FIELDS = [
   "padColor",
@@ -59,12 +60,7 @@ export function applyFrameSettings({
     framed = selectPreset(framed, settings.presetId, saliencyMap);
   }
   if (settings.padMode !== previousSettings.padMode) {
-    const setPadMode = (sizeSession) =>
-      selectPadMode(sizeSession, settings.padMode, saliencyMap);
-    framed = {
-      ...setPadMode(framed),
-      extraSizes: mapExtraSizes(framed, setPadMode),
-    };
+    framed = selectPadModeForAllSizes(framed, settings.padMode, saliencyMap);
   }
   const extraPresetIds = framed.extraSizes.map((size) => size.presetId);
   for (const presetId of xor(extraPresetIds, settings.extraPresetIds)) {

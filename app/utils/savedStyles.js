@@ -1,6 +1,6 @@
 import { isEqual, pick } from "es-toolkit";
 import { DEFAULT_BORDER, NEUTRAL_COLOR } from "./session";
-import { selectPadMode } from "./sessionEdits";
+import { selectPadModeForAllSizes } from "./sizeSetPadding";
 
 export const MAX_STYLE_NAME_LENGTH = 30;
 
@@ -47,7 +47,7 @@ export function getStyleSettings(source) {
 
 export function applyStyle(session, style, saliencyMap) {
   return {
-    ...selectPadMode(session, style.padMode, saliencyMap),
+    ...selectPadModeForAllSizes(session, style.padMode, saliencyMap),
     ...getStyleSettings(style),
   };
 }
