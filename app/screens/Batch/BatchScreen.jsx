@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import AppText from "../../components/AppText";
 import Screen from "../../components/Screen";
 import { useAppStore } from "../../context/AppContext";
-import { formatPhotoCount } from "../../utils/batchResults";
 import BatchFooter from "./BatchFooter";
+import BatchHeadline from "./BatchHeadline";
 import BatchProgress from "./BatchProgress";
 import styles from "./BatchScreen.styles";
 import { BATCH_TOOLS } from "./batchToolCatalog";
@@ -22,25 +21,15 @@ export default function BatchScreen() {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isSpacious = height >= MIN_SPACIOUS_HEIGHT;
-  const [openTool, setOpenTool] = useState(
-    isLandscape && isSpacious ? BATCH_TOOLS[0] : null,
-  );
+  const [chosenTool, setChosenTool] = useState(null);
+  // A tablet's sidebar has room for a panel, so one is always open.
+  const openTool =
+    chosenTool ?? (isLandscape && isSpacious ? BATCH_TOOLS[0] : null);
   const isKeyboardVisible = useKeyboardVisibility();
   useBatchLifetime();
 
-  const countLabel = (
-    <AppText
-      variant="value"
-      tone="textMuted"
-      maxFontSizeMultiplier={1.5}
-      style={styles.count}
-    >
-      {formatPhotoCount(photoCount)}
-    </AppText>
-  );
-
   return (
-    <Screen title="Batch" actions={countLabel}>
+    <Screen title="Batch" actions={photoCount > 0 && <BatchHeadline />}>
       {photoCount > 0 && (
         <View style={isLandscape ? styles.row : styles.column}>
           <ContactSheet />
@@ -53,7 +42,7 @@ export default function BatchScreen() {
               <>
                 <BatchTools
                   openTool={openTool}
-                  onOpenTool={setOpenTool}
+                  onOpenTool={setChosenTool}
                   isSidebar={isLandscape}
                 />
                 {!isKeyboardVisible && (

@@ -1,8 +1,7 @@
 import { StyleSheet } from "react-native";
-import { colors, spacing } from "../../theme";
+import { colors } from "../../theme";
 
 export default StyleSheet.create({
-  count: { paddingRight: spacing.sm },
   column: { flex: 1 },
   row: { flex: 1, flexDirection: "row" },
   bottomControls: {

@@ -8,15 +8,8 @@ import {
   predictResult,
 } from "../../utils/batchResults";
 import { describeExportMetadata } from "../../utils/metadataPolicy";
-import { getPresetName } from "../../utils/presets";
 
-function describeSizes({ presetId, extraPresetIds }) {
-  return extraPresetIds.length > 0
-    ? `${extraPresetIds.length + 1} sizes each`
-    : getPresetName(presetId);
-}
-
-/** What a run would write, and what the free tier would skip. */
+/** What metadata the files would hold, and what the free tier would skip. */
 export default function BatchSummary() {
   const { items, settings } = useAppStore("batch");
   const isPro = useAppStore("entitlement", (state) => state.isPro);
@@ -30,7 +23,7 @@ export default function BatchSummary() {
       <AppText variant="caption" tone="textMuted" maxFontSizeMultiplier={1.5}>
         {loadingIndex >= 0
           ? `Opening photo ${loadingIndex + 1} of ${items.length}…`
-          : `${describeSizes(settings)} · ${describeExportMetadata(settings, null)}`}
+          : describeExportMetadata(settings, null)}
       </AppText>
       {skipped > 0 && (
         <AppText variant="caption" maxFontSizeMultiplier={1.5}>

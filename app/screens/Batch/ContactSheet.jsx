@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { FlatList, View } from "react-native";
+import AppText from "../../components/AppText";
 import Chip from "../../components/Chip";
 import ChipRow from "../../components/ChipRow";
 import { useAppStore } from "../../context/AppContext";
@@ -11,29 +12,33 @@ import ContactTile from "./ContactTile";
 import ItemAdjuster from "./ItemAdjuster";
 
 const MIN_TILE_WIDTH = 88;
-const MAX_SMALL_BATCH_SIZE = 4;
+const MAX_COLUMN_COUNT = 5;
 
+// A small batch gets fewer columns, and so larger photos.
 function getGrid(sheetWidth, itemCount) {
   const gridWidth = sheetWidth - 2 * SHEET_PADDING;
-  // Tiles grow with the screen, so a tablet shows larger photos as well as more of them.
-  const minTileWidth = Math.max(MIN_TILE_WIDTH, 60 + gridWidth / 7);
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.ceil(Math.sqrt(itemCount)),
+  );
   return {
     gridWidth,
     gap: TILE_GAP,
-    minTileWidth:
-      itemCount <= MAX_SMALL_BATCH_SIZE ? gridWidth / 2 : minTileWidth,
+    minTileWidth: Math.max(MIN_TILE_WIDTH, gridWidth / columnCount - TILE_GAP),
   };
 }
 
 /** Every photo as it will be saved. With several sizes, a row of tabs chooses the one on show. */
 export default function ContactSheet() {
-  const { items, settings } = useAppStore("batch");
+  const { items, settings, isRunning } = useAppStore("batch");
   const [size, onLayout] = useLayoutSize();
   const [chosenPresetId, setChosenPresetId] = useState(null);
   const [adjustedId, setAdjustedId] = useState(null);
 
   const presetIds = [settings.presetId, ...settings.extraPresetIds];
-  const sizeIndex = Math.max(0, presetIds.indexOf(chosenPresetId));
+  const shownPresetId = presetIds.includes(chosenPresetId)
+    ? chosenPresetId
+    : settings.presetId;
   const adjustedItem = items.find((item) => item.id === adjustedId);
   const grid = getGrid(size?.width ?? 0, items.length);
   const columnCount = getColumnCount(grid);
@@ -42,12 +47,12 @@ export default function ContactSheet() {
     <View onLayout={onLayout} style={styles.sheet}>
       {presetIds.length > 1 && (
         <ChipRow role="tablist" label="Size on show" contentStyle={styles.tabs}>
-          {presetIds.map((presetId, index) => (
+          {presetIds.map((presetId) => (
             <Chip
               key={presetId}
               role="tab"
               label={getPresetName(presetId)}
-              isSelected={index === sizeIndex}
+              isSelected={presetId === shownPresetId}
               onPress={() => setChosenPresetId(presetId)}
             />
           ))}
@@ -63,11 +68,18 @@ export default function ContactSheet() {
           windowSize={3}
           columnWrapperStyle={styles.tileRow}
           contentContainerStyle={styles.content}
+          ListFooterComponent={
+            !isRunning && (
+              <AppText variant="caption" tone="textMuted" style={styles.hint}>
+                Tap a photo to adjust its crop or take it out.
+              </AppText>
+            )
+          }
           renderItem={({ item, index }) => (
             <ContactTile
               item={item}
               number={index + 1}
-              sizeIndex={sizeIndex}
+              presetId={shownPresetId}
               width={getTileWidth(grid)}
               onPress={() => setAdjustedId(item.id)}
             />
@@ -77,7 +89,7 @@ export default function ContactSheet() {
       {adjustedItem && (
         <ItemAdjuster
           item={adjustedItem}
-          sizeIndex={sizeIndex}
+          presetId={shownPresetId}
           onClose={() => setAdjustedId(null)}
         />
       )}

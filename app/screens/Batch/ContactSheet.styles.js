@@ -8,5 +8,6 @@ export default StyleSheet.create({
   sheet: { flex: 1 },
   tabs: { paddingHorizontal: SHEET_PADDING, paddingBottom: spacing.xs },
   content: { paddingHorizontal: SHEET_PADDING, paddingBottom: spacing.sm },
+  hint: { paddingTop: spacing.xs, textAlign: "center" },
   tileRow: { gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

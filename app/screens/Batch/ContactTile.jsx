@@ -33,7 +33,7 @@ function getBadge({ status, reason }, item) {
 export default function ContactTile({
   item,
   number,
-  sizeIndex,
+  presetId,
   width,
   onPress,
 }) {
@@ -41,7 +41,7 @@ export default function ContactTile({
   const isRunning = useAppStore("batch", (state) => state.isRunning);
   const isEdited = useAppStore("batch", (state) => state.isEdited);
   const isPro = useAppStore("entitlement", (state) => state.isPro);
-  const session = useSizeSession(item.session, sizeIndex);
+  const session = useSizeSession(item.session, presetId);
 
   const hasCurrentResult = item.status !== "pending" && !isEdited;
   const badge = getBadge(

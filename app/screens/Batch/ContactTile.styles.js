@@ -13,7 +13,8 @@ export default StyleSheet.create({
   name: { paddingHorizontal: spacing.sm, textAlign: "center" },
   badge: {
     position: "absolute",
-    bottom: 10,
+    top: 3,
+    left: 3,
     flexDirection: "row",
     alignItems: "center",
     gap: 3,

@@ -3,7 +3,7 @@ import { useAppStore } from "../../context/AppContext";
 import ItemCropSheet from "./ItemCropSheet";
 
 /** What a tap on a tile opens: its crop, or the reason why it did not load. Both offer to take it out. */
-export default function ItemAdjuster({ item, sizeIndex, onClose }) {
+export default function ItemAdjuster({ item, presetId, onClose }) {
   const removeItem = useAppStore("batch", (state) => state.removeItem);
   const handleRemove = () => removeItem(item.id);
 
@@ -11,7 +11,7 @@ export default function ItemAdjuster({ item, sizeIndex, onClose }) {
     return (
       <ItemCropSheet
         item={item}
-        sizeIndex={sizeIndex}
+        presetId={presetId}
         onRemove={handleRemove}
         onClose={onClose}
       />

@@ -4,10 +4,10 @@ import { useAppStore } from "../../context/AppContext";
 import useDetailedPicture from "./useDetailedPicture";
 import useSizeSession from "./useSizeSession";
 
-export default function ItemCropSheet({ item, sizeIndex, onRemove, onClose }) {
+export default function ItemCropSheet({ item, presetId, onRemove, onClose }) {
   const adjustItem = useAppStore("batch", (state) => state.adjustItem);
   const detailedPicture = useDetailedPicture(item.photo);
-  const session = useSizeSession(item.session, sizeIndex);
+  const session = useSizeSession(item.session, presetId);
 
   function finishAdjusting(sizeSession) {
     if (sizeSession !== session) adjustItem(item.id, sizeSession);

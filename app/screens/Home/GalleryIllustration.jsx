@@ -4,14 +4,14 @@ import { colors, fontFamilies } from "../../theme";
 
 const RATIO_LABELS = [
   { text: "9:16", x: 41, y: 204 },
-  { text: "4:5", x: 176, y: 234 },
+  { text: "4:5", x: 176, y: 224 },
   { text: "16:9", x: 314, y: 204 },
 ];
 
 /** One landscape, cropped four ways: a story, a framed and signed post, an avatar and a thumbnail. */
 export default function GalleryIllustration() {
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 358 240">
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 358 230">
       <DuskScene id="story" x={2} y={47} width={78} height={139} radius={8} />
       <DuskScene
         id="avatar"

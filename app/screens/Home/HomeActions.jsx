@@ -1,17 +1,14 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import useOpenBatch from "../../hooks/useOpenBatch";
 import useOpenEditor from "../../hooks/useOpenEditor";
 import styles from "./HomeActions.styles";
 
-const MIN_SPACIOUS_HEIGHT = 600;
-
 /** Open photo and Batch: a bar within the thumb's reach, or a sidebar on a screen that is on its side. */
-export default function HomeActions({ isSidebar }) {
+export default function HomeActions({ isSidebar, isSpacious }) {
   const { isOpening, pickAndOpenPhoto } = useOpenEditor();
   const { pickAndOpenFiles } = useOpenBatch();
-  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT;
 
   return (
     <View

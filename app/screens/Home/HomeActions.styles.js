@@ -22,10 +22,10 @@ export default StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   spaciousSidebar: {
-    width: 400,
+    width: 356,
     gap: spacing.md,
-    paddingHorizontal: 48,
-    paddingBottom: 64,
+    paddingRight: 40,
+    paddingBottom: 80,
   },
   introduction: { gap: spacing.md, marginBottom: spacing.lg },
   largeHeadline: { fontSize: 40, lineHeight: 44, letterSpacing: -1.4 },

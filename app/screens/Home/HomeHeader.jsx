@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
 import { View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
+import markImage from "../../../assets/splash-icon.png";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import { useAppStore } from "../../context/AppContext";
-import { colors } from "../../theme";
 import styles from "./HomeHeader.styles";
 
 export default function HomeHeader() {
@@ -15,17 +15,7 @@ export default function HomeHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.wordmark}>
-        <Svg aria-hidden width={22} height={27} viewBox="0 0 22 27">
-          <Rect width={22} height={27} rx={3.5} fill={colors.text} />
-          <Rect
-            x={4}
-            y={4}
-            width={14}
-            height={15}
-            rx={1}
-            fill={colors.accent}
-          />
-        </Svg>
+        <Image accessibilityLabel="" source={markImage} style={styles.mark} />
         <AppText
           role="heading"
           variant="display"

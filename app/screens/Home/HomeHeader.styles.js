@@ -9,7 +9,13 @@ export default StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  wordmark: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  wordmark: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  mark: { width: 28, height: 28, marginLeft: -2 },
   name: { fontSize: 24 },
   badge: {
     marginRight: spacing.xs,

@@ -11,6 +11,8 @@ import HomeHeader from "./HomeHeader";
 import styles from "./HomeScreen.styles";
 import RecentGrid from "./RecentGrid";
 
+const MIN_TABLET_SIDE = 700;
+
 export default function HomeScreen() {
   const { draft, recents } = useStores();
   const hasRecentEdits = useAppStore(
@@ -19,6 +21,7 @@ export default function HomeScreen() {
   );
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
 
   useFocusEffect(
     useCallback(() => {
@@ -28,7 +31,7 @@ export default function HomeScreen() {
   );
 
   return (
-    <Screen>
+    <Screen style={isTablet && styles.tabletScreen}>
       <HomeHeader />
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <ScrollView
@@ -39,7 +42,7 @@ export default function HomeScreen() {
           <DraftOffers />
           {hasRecentEdits ? <RecentGrid /> : <EmptyRecents />}
         </ScrollView>
-        <HomeActions isSidebar={isLandscape} />
+        <HomeActions isSidebar={isLandscape} isSpacious={isTablet} />
       </View>
       <DropTarget />
     </Screen>

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export default StyleSheet.create({
+  tabletScreen: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   body: { flex: 1 },
   landscapeBody: { flexDirection: "row-reverse" },
   scroller: { flex: 1 },

@@ -1,6 +1,6 @@
 import { useAppStore } from "../../context/AppContext";
 import { formatByteCount } from "../../utils/formatByteCount";
-import useRecentActions from "../Home/useRecentActions";
+import useRecentActions from "../../hooks/useRecentActions";
 import SettingsGroup from "./SettingsGroup";
 import SettingsRow from "./SettingsRow";
 import useStorageBytes from "./useStorageBytes";
