@@ -1,23 +1,15 @@
 import { range } from "es-toolkit";
 import { useState } from "react";
 import { View } from "react-native";
+import { FORMAT_NAMES, TIER_NAMES } from "../../utils/exportCatalog";
 import { fitRectInside } from "../../utils/math";
-import {
-  formatSize,
-  getCanvasRatio,
-  getSlideSize,
-} from "../../utils/outputSize";
+import { formatOutputSize, getCanvasRatio } from "../../utils/outputSize";
 import { getPresetName } from "../../utils/presets";
 import { listOutputSessions } from "../../utils/sizeSets";
 import Chip from "../Chip";
 import styles from "./FinalPane.styles";
 import OutputPicture from "./OutputPicture";
 import PreviewPane from "./PreviewPane";
-
-const TIER_NAMES = {
-  original: "Original full size",
-  social: "Social optimized",
-};
 
 /** Each size as it will be saved; a carousel as its whole strip. Other props go to PreviewPane. */
 export default function FinalPane({ edit, ...paneProps }) {
@@ -27,7 +19,6 @@ export default function FinalPane({ edit, ...paneProps }) {
     sessions.find(({ presetId }) => presetId === selectedPresetId) ??
     sessions[0];
   const { slideCount } = session;
-  const slideSize = `${formatSize(getSlideSize(session))} px`;
 
   function renderStage(size) {
     const { width, height } = fitRectInside(getCanvasRatio(session), {
@@ -70,10 +61,12 @@ export default function FinalPane({ edit, ...paneProps }) {
           onPress={() => setSelectedPresetId(presetId)}
         />
       ))}
-      summary={
-        slideCount > 1 ? `${slideCount} slides of ${slideSize}` : slideSize
-      }
-      details={[TIER_NAMES[session.exportTier], session.format.toUpperCase()]}
+      summary={formatOutputSize(session)}
+      details={[
+        getPresetName(session.presetId),
+        TIER_NAMES[session.exportTier],
+        FORMAT_NAMES[session.format],
+      ]}
       renderStage={renderStage}
     />
   );

@@ -20,11 +20,12 @@ export default function MockupPane({ edit, tabName, ...paneProps }) {
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const pagerRef = useRef(null);
 
+  const sessions = listOutputSessions(edit.session);
   const mockups = orderMockups(MOCKUPS_BY_TAB[tabName], edit.session);
   const mockup = selectedMockup ?? mockups[0];
   const { mediaSession, avatarSession } = selectMockupSessions(
     mockup,
-    listOutputSessions(edit.session),
+    sessions,
   );
   const ratio = mediaSession
     ? getSlideRatio(mediaSession)
@@ -59,8 +60,9 @@ export default function MockupPane({ edit, tabName, ...paneProps }) {
           : "Loses its corners to the circle."
       }
       details={[
-        "Approximate layout",
-        getPresetName((mediaSession ?? avatarSession).presetId),
+        `Approximate ${mockup.label} layout`,
+        sessions.length > 1 &&
+          getPresetName((mediaSession ?? avatarSession).presetId),
         slideCount > 1 && !isSwipeable && "First slide",
       ]}
       controls={

@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { ScrollView, View } from "react-native";
+import useLayoutSize from "../../hooks/useLayoutSize";
 import AppText from "../AppText";
 import ChipRow from "../ChipRow";
 import styles from "./PreviewPane.styles";
@@ -21,15 +21,13 @@ export default function PreviewPane({
   isWide = false,
   isVisible = true,
 }) {
-  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
-  const hasRoom = stageSize.width > 0 && stageSize.height > 0;
+  const [stageSize, onStageLayout] = useLayoutSize();
+  const hasRoom = stageSize?.height > 0;
+  const hasChoice = chips.length > 1;
   const textStyle = !isWide && styles.centeredText;
 
   const stage = (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
-    >
+    <View style={styles.stage} onLayout={onStageLayout}>
       <View style={styles.stageContent}>
         {isVisible && hasRoom && renderStage(stageSize)}
       </View>
@@ -64,13 +62,15 @@ export default function PreviewPane({
           style={styles.side}
           contentContainerStyle={styles.sideContent}
         >
-          <View
-            role="radiogroup"
-            aria-label={chipsLabel}
-            style={styles.wrappedChips}
-          >
-            {chips}
-          </View>
+          {hasChoice && (
+            <View
+              role="radiogroup"
+              aria-label={chipsLabel}
+              style={styles.wrappedChips}
+            >
+              {chips}
+            </View>
+          )}
           {caption}
         </ScrollView>
       </View>
@@ -78,9 +78,11 @@ export default function PreviewPane({
   }
   return (
     <View style={styles.pane}>
-      <ChipRow label={chipsLabel} contentStyle={styles.chips}>
-        {chips}
-      </ChipRow>
+      {hasChoice && (
+        <ChipRow label={chipsLabel} contentStyle={styles.chips}>
+          {chips}
+        </ChipRow>
+      )}
       {stage}
       {caption}
     </View>

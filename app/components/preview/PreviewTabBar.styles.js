@@ -11,6 +11,7 @@ export default StyleSheet.create({
   },
   barTab: {
     flexGrow: 1,
+    minWidth: "15%",
     alignItems: "center",
     justifyContent: "center",
     gap: 3,

@@ -21,7 +21,9 @@ export default function SlideStepper({
         disabled={slideIndex === 0}
         onPress={() => onSelectSlide(slideIndex - 1)}
       />
-      <AppText variant="value">{position}</AppText>
+      <AppText variant="value" style={styles.position}>
+        {position}
+      </AppText>
       <IconButton
         icon="chevron-forward-outline"
         label="Next slide"

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../theme";
 
 export default StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center" },
+  position: { flexShrink: 1, textAlign: "center" },
 });

@@ -37,8 +37,8 @@ function isLetterboxed({ pictureRect, mediaRect }) {
 function describeCrop(layout) {
   const { side, top, bottom } = getMarginPercents(getMockupCrop(layout));
   const losses = [];
-  if (side > 0) losses.push(`${side}% on each side`);
-  if (top > 0) losses.push(`${top}% at both top and bottom`);
+  if (side > 0) losses.push(`${side}% each side`);
+  if (top > 0) losses.push(`${top}% top and bottom`);
   else if (bottom > 0) losses.push(`the bottom ${bottom}%`);
 
   if (losses.length > 0) return `Loses ${losses.join(" and ")}.`;
@@ -80,5 +80,5 @@ function describeOverlay(mockup, layout) {
 export function describeMockupLoss(mockup, layout) {
   return [describeCrop(layout), describeOverlay(mockup, layout)]
     .filter(Boolean)
-    .join(" ");
+    .join("\n");
 }

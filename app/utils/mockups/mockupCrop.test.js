@@ -55,39 +55,35 @@ describe("getMockupCrop", () => {
 
 describe("describeMockupLoss", () => {
   test.each([
-    ["instagram-grid", 4 / 5, "Loses 3% on each side."],
+    ["instagram-grid", 4 / 5, "Loses 3% each side."],
     ["instagram-grid", 3 / 4, "Nothing is cut off."],
     ["instagram-feed", 1080 / 566, "Nothing is cut off."],
-    ["instagram-feed", 1 / 2, "Loses 17% at both top and bottom."],
+    ["instagram-feed", 1 / 2, "Loses 17% top and bottom."],
     ["pinterest-masonry", 9 / 16, "Loses the bottom 16%."],
-    [
-      "youtube-channel",
-      16 / 9,
-      "Loses 20% on each side and 35% at both top and bottom.",
-    ],
+    ["youtube-channel", 16 / 9, "Loses 20% each side and 35% top and bottom."],
     [
       "bluesky-header",
       3,
-      "Loses 7% on each side. The avatar covers the bottom left.",
+      "Loses 7% each side.\nThe avatar covers the bottom left.",
     ],
     [
       "reels",
       9 / 16,
-      "Nothing is cut off. Buttons can cover the top 14% and bottom 35%.",
+      "Nothing is cut off.\nButtons can cover the top 14% and bottom 35%.",
     ],
     [
       "reels",
       1,
-      "Shown whole, between bars. Buttons can cover the bottom 23%.",
+      "Shown whole, between bars.\nButtons can cover the bottom 23%.",
     ],
     ["stories", 1, "Shown whole, between bars."],
     [
       "youtube-watch",
       16 / 9,
-      "Nothing is cut off. The duration covers the bottom right.",
+      "Nothing is cut off.\nThe duration covers the bottom right.",
     ],
     ["youtube-watch", 1, "Shown whole, between bars."],
-  ])("in %s at ratio %d says %s", (mockupId, ratio, expected) => {
+  ])("in %s at ratio %d says %j", (mockupId, ratio, expected) => {
     const mockup = findMockup(mockupId);
     const layout = computeMockupLayout(mockup, ratio);
 
