@@ -19,6 +19,9 @@ function createDeviceProject(platform) {
     roots,
     testMatch: ["**/*.device.test.js?(x)"],
     resolver: "react-native-worklets/jest/resolver.js",
+    transform: {
+      "\\.(md|txt)$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
     transformIgnorePatterns,
   };
 }

@@ -33,7 +33,12 @@ export default function CropSheet({
 
   return (
     <Sheet title={title} onDismiss={onDismiss} isScrollable={false}>
-      <CropCanvas edit={edit} showsSafeZones={showSafeZones} />
+      {/* Rotation belongs to all of a photo's sizes, so one size cannot change it. */}
+      <CropCanvas
+        edit={edit}
+        allowsTwist={false}
+        showsSafeZones={showSafeZones}
+      />
       <View style={styles.controls}>
         {hasPadding && <PaddingPanel edit={edit} />}
         <View style={styles.buttons}>

@@ -6,7 +6,12 @@ import { panCrop, twistCrop, zoomCrop } from "../utils/cropGestures";
 import { dragHandle, findHandle } from "../utils/cropHandles";
 
 /** Pan, pinch, twist and Free's handles, on the UI thread. `onEnd(session)` runs once, when the last of them ends. */
-export default function useCropGestures({ liveSession, restingFrame, onEnd }) {
+export default function useCropGestures({
+  liveSession,
+  restingFrame,
+  onEnd,
+  allowsTwist,
+}) {
   const { playHapticTick } = useServices().system;
   const activeCount = useSharedValue(0);
   const handleDrag = useSharedValue(null);
@@ -80,6 +85,7 @@ export default function useCropGestures({ liveSession, restingFrame, onEnd }) {
     .onEnd(endGesture);
 
   const twist = Gesture.Rotation()
+    .enabled(allowsTwist)
     .onStart(() => {
       "worklet";
       appliedTurns.set(0);

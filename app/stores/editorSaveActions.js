@@ -1,16 +1,11 @@
-import { AppError, ErrorCode } from "../utils/errors";
 import { countOutputFiles } from "../utils/sizeSets";
+import { assertLibraryAccess } from "./libraryAccess";
 
 /** The slice of the editor store that saves its session to the photo library. */
 export function createSaveActions({ services, imaging, stores }, set, get) {
   async function exportAndRemember() {
     const { photo, picture, session, savedFiles: previousFiles } = get();
-    if (!(await services.photoLibrary.requestWriteAccess())) {
-      throw new AppError(
-        ErrorCode.LibraryAccessDenied,
-        "Photo library write access was denied",
-      );
-    }
+    await assertLibraryAccess(services.photoLibrary);
     const savedFiles = await imaging.exportSession({
       photo,
       session,

@@ -5,9 +5,7 @@ import { createSession } from "../utils/session";
 import { selectAllowedTier } from "../utils/tierLimits";
 import { createSaveActions } from "./editorSaveActions";
 import { listSessionPaths } from "./fileRetention";
-
-// The UI thread can still draw a picture for a few frames after its canvas unmounts.
-const PICTURE_DISPOSAL_DELAY_MS = 500;
+import { schedulePictureDisposal } from "./pictureDisposal";
 
 const CLOSED_STATE = {
   photo: null,
@@ -40,11 +38,7 @@ export function createEditorStore({ services, imaging, stores }) {
     async function replaceEdit(state) {
       const { picture, session, undoStack, redoStack, savedFiles } = get();
       set({ ...CLOSED_STATE, ...state });
-      if (picture)
-        setTimeout(
-          () => imaging.disposePicture(picture),
-          PICTURE_DISPOSAL_DELAY_MS,
-        );
+      if (picture) schedulePictureDisposal(imaging, picture);
       // The toast's Share action refers to a file that is about to be deleted.
       if (savedFiles.length > 0) stores.notices.getState().dismissToast();
       await stores.deleteUnreferencedFiles([

@@ -10,7 +10,7 @@ const MIN_SIDE = 56;
 export default function CropCanvas(props) {
   const [size, onLayout] = useLayoutSize();
   return (
-    <View onLayout={onLayout} style={styles.canvas}>
+    <View testID="crop-canvas" onLayout={onLayout} style={styles.canvas}>
       {size && Math.min(size.width, size.height) >= MIN_SIDE && (
         <CropStage width={size.width} height={size.height} {...props} />
       )}

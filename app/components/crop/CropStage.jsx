@@ -32,7 +32,13 @@ function getRestingFrame(session, width, height) {
   return roundRect(fitRectInside(getCanvasRatio(session), bounds));
 }
 
-export default function CropStage({ edit, width, height, showsSafeZones }) {
+export default function CropStage({
+  edit,
+  width,
+  height,
+  showsSafeZones,
+  allowsTwist = true,
+}) {
   const { picture, session, liveSession, commitSession } = edit;
 
   function commitCrop(movedSession) {
@@ -54,8 +60,10 @@ export default function CropStage({ edit, width, height, showsSafeZones }) {
     getRestingFrame(liveSession.get(), width, height),
   );
   const gestureOptions = { liveSession, restingFrame, onEnd: commitCrop };
-  const { gestures, activeCount, draggedFrame } =
-    useCropGestures(gestureOptions);
+  const { gestures, activeCount, draggedFrame } = useCropGestures({
+    ...gestureOptions,
+    allowsTwist,
+  });
   const zoomByWheel = useWheelZoom(gestureOptions);
   const { gesture: hold, shownSession } = useHoldToCompare(
     liveSession,

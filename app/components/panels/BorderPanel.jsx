@@ -11,7 +11,7 @@ import SettingsColorField from "./SettingsColorField";
 
 const INITIAL_THICKNESS_PCT = 4;
 
-export default function BorderPanel({ edit, showsStyles = true }) {
+export default function BorderPanel({ edit }) {
   const { border, hasCameraData } = edit.session;
 
   function changeBorder(changes) {
@@ -50,7 +50,7 @@ export default function BorderPanel({ edit, showsStyles = true }) {
           changeBorder({ showCaption, enabled: true })
         }
       />
-      {showsStyles && <StylePicker edit={edit} />}
+      <StylePicker edit={edit} />
     </View>
   );
 }

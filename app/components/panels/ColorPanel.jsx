@@ -7,10 +7,7 @@ import Dial from "../Dial";
 import styles from "./ColorPanel.styles";
 import panelStyles from "./Panel.styles";
 
-export default function ColorPanel({
-  edit,
-  hint = "Double-tap a dial to reset it.",
-}) {
+export default function ColorPanel({ edit }) {
   return (
     <View style={panelStyles.panel}>
       <Dial dial={DIALS.brightness} edit={edit} />
@@ -18,7 +15,7 @@ export default function ColorPanel({
       <Dial dial={DIALS.saturation} edit={edit} />
       <View style={styles.footer}>
         <AppText variant="caption" tone="textMuted" style={styles.hint}>
-          {hint}
+          Double-tap a dial to reset it.
         </AppText>
         <Chip
           role="button"

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useAppStore } from "../../context/AppContext";
 import useProGate from "../../hooks/useProGate";
+import { TIER_NAMES } from "../../utils/exportCatalog";
 import { describeExportMetadata } from "../../utils/metadataPolicy";
 import { listProLocks } from "../../utils/tierLimits";
 import AppText from "../AppText";
@@ -28,8 +29,6 @@ export default function MetadataPanel({ edit, describesPhoto = true }) {
     "preferences",
     (state) => state.updatePreferences,
   );
-  const tierName =
-    session.exportTier === "social" ? "Social optimized" : "Original full size";
 
   return (
     <View style={styles.panel}>
@@ -54,7 +53,7 @@ export default function MetadataPanel({ edit, describesPhoto = true }) {
         })}
       </View>
       <AppText variant="caption" tone="textMuted">
-        {`Saving as ${tierName}. ${describeExportMetadata(session, metadata)}`}
+        {`Saving as ${TIER_NAMES[session.exportTier]}. ${describeExportMetadata(session, metadata)}`}
       </AppText>
       {(session.metadataMode === "keepAll" || keepLocation) && (
         <SwitchRow

@@ -1,5 +1,13 @@
 import { selectPadMode } from "../../utils/sessionEdits";
-import PaddingControls from "../PaddingControls";
+import Chip from "../Chip";
+import ChipRow from "../ChipRow";
+import ColorField from "../ColorField";
+
+const MODE_LABELS = {
+  none: "Fill",
+  blur: "Fit with blur",
+  solid: "Fit with colour",
+};
 
 export default function PaddingPanel({ edit }) {
   const { session, picture, liveSession, commitSession } = edit;
@@ -10,13 +18,29 @@ export default function PaddingPanel({ edit }) {
   }
 
   return (
-    <PaddingControls
-      session={session}
-      onSelectMode={(padMode) =>
-        commitSession(selectPadMode(session, padMode, picture.saliencyMap))
-      }
-      onPreviewColor={previewColor}
-      onSelectColor={(padColor) => commitSession({ ...session, padColor })}
-    />
+    <>
+      <ChipRow label="Padding">
+        {Object.entries(MODE_LABELS).map(([padMode, label]) => (
+          <Chip
+            key={padMode}
+            label={label}
+            isSelected={padMode === session.padMode}
+            onPress={() =>
+              commitSession(
+                selectPadMode(session, padMode, picture.saliencyMap),
+              )
+            }
+          />
+        ))}
+      </ChipRow>
+      {session.padMode === "solid" && (
+        <ColorField
+          label="Background colour"
+          color={session.padColor}
+          onPreview={previewColor}
+          onChange={(padColor) => commitSession({ ...session, padColor })}
+        />
+      )}
+    </>
   );
 }

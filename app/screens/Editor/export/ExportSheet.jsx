@@ -1,11 +1,11 @@
 import { useState } from "react";
 import Button from "../../../components/Button";
 import CropSheet from "../../../components/CropSheet";
-import ExportOptions from "../../../components/ExportOptions";
 import Sheet from "../../../components/Sheet";
 import { useAppStore } from "../../../context/AppContext";
 import { getPresetName } from "../../../utils/presets";
 import { updateSize } from "../../../utils/sizeSets";
+import ExportOptions from "./ExportOptions";
 import ExportSummary from "./ExportSummary";
 import SaveProgress from "./SaveProgress";
 import SizeSet from "./SizeSet";
