@@ -2,6 +2,7 @@
 // The differences were read from @shopify/react-native-skia's cpp/api directory.
 import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web";
 
+import { createPremultipliedSurface } from "../../dev/services/premultipliedSurface";
 import { loadCanvasKit } from "./loadSkia";
 
 export const MAX_TEXTURE_SIDE = 4096;
@@ -18,23 +19,12 @@ const hostStates = new WeakMap();
 
 /** Native surfaces are premultiplied, and have no color space, so an image's values pass through unconverted. */
 function removeColorManagement(CanvasKit) {
-  function makeSurface(width, height) {
-    const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
-    pixels.toTypedArray().fill(0);
-    const info = {
+  const makeSurface = (width, height) =>
+    createPremultipliedSurface(CanvasKit, {
       width,
       height,
-      colorType: CanvasKit.ColorType.RGBA_8888,
-      alphaType: CanvasKit.AlphaType.Premul,
       colorSpace: CanvasKit.ColorSpace.SRGB,
-    };
-    const surface = CanvasKit.MakeRasterDirectSurface(info, pixels, width * 4);
-    surface.dispose = () => {
-      surface.delete();
-      CanvasKit.Free(pixels);
-    };
-    return surface;
-  }
+    });
 
   // Every CanvasKit surface is sRGB, so labeling the image sRGB has the same effect.
   function decodeUnconverted(bytes) {

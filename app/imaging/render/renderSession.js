@@ -8,7 +8,8 @@ import { withResources } from "./resourceScope";
 /**
  * The one render function: the live canvas, thumbnails, Preview and every export call it.
  * It draws `session` at the origin of a transparent `canvas`. `size` is in physical pixels and
- * covers a carousel's whole strip; translate the canvas to draw one slide.
+ * covers a carousel's whole strip; to draw one part, translate the canvas and pass that part as
+ * `dirtyRect`, which skips the watermark tiles outside it.
  *
  * `picture` holds what is drawn. It has no functions, so a worklet can capture it.
  * - image: an upright SkImage with no color profile attached
@@ -21,7 +22,7 @@ import { withResources } from "./resourceScope";
  * - fontSet: from `createFontSet`; text is left out while it is null
  * - logoImage: an sRGB SkImage; the logo is left out while it is null
  */
-export function renderSession(Skia, canvas, picture, session, size) {
+export function renderSession(Skia, canvas, picture, session, size, dirtyRect) {
   "worklet";
   withResources((track) => {
     const context = {
@@ -37,6 +38,6 @@ export function renderSession(Skia, canvas, picture, session, size) {
     drawPhoto(context);
     drawBorder(context);
     drawCaption(context);
-    drawWatermark(context);
+    drawWatermark(context, dirtyRect ?? context.canvasRect);
   });
 }

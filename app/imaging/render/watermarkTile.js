@@ -76,6 +76,8 @@ function createLogo(context) {
     conversion: getOverlayConversion(picture),
     opacity: session.watermark.opacity,
   });
+  // An opaque logo's edges would be jagged in diagonal tiles.
+  paint.setAntiAlias(true);
   return { width, imageRect, paint, matrix: getImageToRectMatrix(image, rect) };
 }
 
