@@ -32,10 +32,11 @@ export function getPayload(bytes, { dataStart, dataEnd }) {
 
 /** Encodes `value` big-endian in `byteCount` bytes (1 to 4). A negative value becomes two's complement. */
 export function encodeInteger(value, byteCount) {
-  return Uint8Array.from(
-    { length: byteCount },
-    (_, index) => value >>> (8 * (byteCount - 1 - index)),
-  );
+  const bytes = new Uint8Array(byteCount);
+  for (let index = 0; index < byteCount; index += 1) {
+    bytes[index] = value >>> (8 * (byteCount - 1 - index));
+  }
+  return bytes;
 }
 
 export function encodeAscii(text) {
