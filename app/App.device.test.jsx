@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEventAsync, render, screen } from "@testing-library/react-native";
 import { TextDecoder as NodeTextDecoder } from "node:util";
 import "react-native-gesture-handler/jestSetup";
 import { launchApp } from "../test/helpers/launchApp";
@@ -30,7 +30,9 @@ beforeAll(async () => {
 });
 
 async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label, {}, FIND_OPTIONS));
+  await fireEventAsync.press(
+    await screen.findByLabelText(label, {}, FIND_OPTIONS),
+  );
 }
 
 async function renderEditor() {
@@ -52,8 +54,8 @@ async function renderEditor() {
     />,
   );
   await pressControl("Open photo");
-  await screen.findByText("400×300", {}, FIND_OPTIONS);
-  fireEvent(screen.getByTestId("crop-canvas"), "layout", {
+  const canvas = await screen.findByTestId("crop-canvas", {}, FIND_OPTIONS);
+  await fireEventAsync(canvas, "layout", {
     nativeEvent: { layout: { width: 390, height: 400 } },
   });
   await screen.findByLabelText("Crop area");
@@ -93,10 +95,12 @@ test("a picked photo is cropped to a preset and saved", async () => {
 test("a screen reader can step a dial", async () => {
   await renderEditor();
 
-  await act(async () =>
-    fireEvent(screen.getByLabelText("Brightness"), "accessibilityAction", {
+  await fireEventAsync(
+    screen.getByLabelText("Brightness"),
+    "accessibilityAction",
+    {
       nativeEvent: { actionName: "increment" },
-    }),
+    },
   );
 
   expect(screen.getByLabelText("Brightness")).toHaveAccessibilityValue({

@@ -35,7 +35,10 @@ test.beforeEach(async ({ page }) => {
       supportsFiber: true,
       renderers: new Map(),
       inject: () => 1,
-      onCommitFiberRoot: () => (window.commitCount += 1),
+      onCommitFiberRoot: () => {
+        window.commitCount += 1;
+        window.lastCommitTime = performance.now();
+      },
     };
   });
   await openApp(page);
@@ -97,6 +100,10 @@ async function findBestShift({ screenBytes, fileBytes }) {
 }
 
 async function countCommits(page, action) {
+  // Renders that follow the previous step, such as a panel's layout, must not be counted.
+  await page.waitForFunction(
+    () => performance.now() - window.lastCommitTime > 1000,
+  );
   const initialCount = await page.evaluate(() => window.commitCount);
   expect(initialCount).toBeGreaterThan(0);
   await action();
