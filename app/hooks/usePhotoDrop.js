@@ -10,7 +10,7 @@ export default function usePhotoDrop() {
   const isFocused = useIsFocused();
   const { drop } = useServices();
   const { batch, editor, inbox } = useStores();
-  const { openFile } = useOpenEditor();
+  const { isOpening, openFile } = useOpenEditor();
   const [isHovering, setIsHovering] = useState(false);
 
   const handleDrop = useEffectEvent((files) => {
@@ -38,5 +38,5 @@ export default function usePhotoDrop() {
     };
   }, [isFocused, drop]);
 
-  return { isHovering };
+  return { isHovering, isOpening };
 }

@@ -9,7 +9,8 @@ const WHITE = "#FFFFFF";
 export default StyleSheet.create({
   handle: {
     position: "absolute",
-    alignSelf: "center",
+    left: "50%",
+    marginLeft: -32,
     width: 64,
     height: 4,
     borderBottomLeftRadius: 4,

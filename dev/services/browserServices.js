@@ -14,12 +14,13 @@ import { createStandInPurchases } from "./standInPurchases";
 
 export function createBrowserServices(standInStore) {
   const files = createBrowserFiles(standInStore);
+  const runner = createBrowserRunner();
   return {
     skia: Skia,
     storage: AsyncStorage,
     files,
-    codec: createBrowserCodec(files),
-    runner: createBrowserRunner(),
+    codec: createBrowserCodec(files, runner),
+    runner,
     fonts: createBrowserFonts(),
     picker: createBrowserPicker(standInStore),
     photoLibrary: createBrowserPhotoLibrary(files, standInStore),

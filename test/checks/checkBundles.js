@@ -2,7 +2,7 @@
 const assert = require("node:assert/strict");
 const fs = require("node:fs");
 const path = require("node:path");
-const { after, describe, it } = require("node:test");
+const { describe, it } = require("node:test");
 const devWorkspace = require("../../dev/package.json");
 const { devDependencies } = require("../../package.json");
 const { exportBundles } = require("./native/expoCli");
@@ -14,7 +14,6 @@ const DEVELOPMENT_PACKAGES = Object.keys({
 });
 
 const outputDirectory = exportBundles();
-after(() => fs.rmSync(outputDirectory, { recursive: true }));
 
 function readJson(relativePath) {
   return JSON.parse(

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { sizes, spacing } from "../../theme";
+import { spacing } from "../../theme";
 
 export default StyleSheet.create({
   body: {
@@ -12,7 +12,7 @@ export default StyleSheet.create({
   landscapeBody: { flexDirection: "row", gap: spacing.xl },
   summary: {
     width: "100%",
-    maxWidth: sizes.contentMaxWidth,
+    maxWidth: 400,
     alignSelf: "center",
     gap: spacing.xs,
   },

@@ -10,7 +10,7 @@ export default StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",
-    justifyContent: "center",
     gap: TILE_GAP,
   },
+  singlePhoto: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
 });

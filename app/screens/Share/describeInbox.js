@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 function describeFailures(failures) {
   return failures.length === 1
     ? `${failures[0].name} couldn't be opened.`
@@ -8,21 +10,14 @@ function describeFailures(failures) {
 export function describeInbox({ queuedFiles, photos, failures }) {
   const photoCount = photos.length + queuedFiles.length;
   if (photoCount === 0) {
-    const title =
-      failures.length === 1
-        ? failures[0].reason
-        : "These photos couldn't be opened.";
-    return {
-      title,
-      detail: "Matboard opens JPEG, PNG, HEIC, WebP, AVIF and GIF.",
-    };
+    const reasons = uniq(failures.map(({ reason }) => reason));
+    return { title: "Nothing to edit", detail: reasons.join(" ") };
   }
 
   const title = photoCount === 1 ? "1 photo" : `${photoCount} photos`;
   if (queuedFiles.length > 0) return { title, detail: "Opening…" };
   if (failures.length > 0) return { title, detail: describeFailures(failures) };
-  if (photoCount > 1)
-    return { title, detail: "Crop, frame and watermark them together." };
+  if (photoCount > 1) return { title, detail: "Crop and frame them together." };
 
   const [{ width, height, format }] = photos;
   return { title, detail: `${width}×${height} · ${format.toUpperCase()}` };

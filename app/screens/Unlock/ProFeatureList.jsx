@@ -10,17 +10,17 @@ const PRO_FEATURES = [
   {
     icon: "expand-outline",
     label: "Full size above 12 MP",
-    description: "Save large photos without shrinking them.",
+    description: "Keep every pixel, up to 120 MP.",
   },
   {
     icon: "tablet-landscape-outline",
     label: "Banners, headers and covers",
-    description: `${PRO_PRESET_COUNT} more presets, from YouTube to LinkedIn.`,
+    description: `${PRO_PRESET_COUNT} more presets for your profiles.`,
   },
   {
     icon: "eye-off-outline",
     label: "Strip all metadata",
-    description: "Leave out camera and date at full size too.",
+    description: "No camera or date, at any size.",
   },
 ];
 

@@ -1,11 +1,17 @@
-import Svg, { Circle, Path, Rect } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { colors } from "../../theme";
 import DuskScene from "../../components/DuskScene";
 
 /** A whole photo, dimmed around the profile header that is being cropped from it. */
 export default function ProIllustration() {
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 342 240">
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      preserveAspectRatio="xMidYMax meet"
+      viewBox="0 0 342 240"
+    >
       <DuskScene id="pro" x={7} y={0} width={328} height={240} radius={14} />
       <Path d="M7 0h328v62H7zM7 172h328v68H7z" fill={colors.scrim} />
       <Path
@@ -30,24 +36,6 @@ export default function ProIllustration() {
         width={54}
         height={54}
         radius={27}
-      />
-      <Rect
-        x={104}
-        y={183}
-        width={84}
-        height={7}
-        rx={3.5}
-        fill={colors.text}
-        opacity={0.7}
-      />
-      <Rect
-        x={104}
-        y={196}
-        width={52}
-        height={5}
-        rx={2.5}
-        fill={colors.text}
-        opacity={0.35}
       />
     </Svg>
   );

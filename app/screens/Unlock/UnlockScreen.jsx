@@ -31,7 +31,7 @@ export default function UnlockScreen() {
           )}
           <View style={styles.introduction}>
             <AppText variant="display" maxFontSizeMultiplier={1.3}>
-              Every size, every pixel
+              Every size, every&nbsp;pixel
             </AppText>
             <AppText tone="textMuted">
               Pay once. No subscription, no account.

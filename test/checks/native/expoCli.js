@@ -22,7 +22,11 @@ function runNodeScript(script, args, cwd = REPOSITORY_DIRECTORY) {
 }
 
 function createScratchDirectory() {
-  return fs.mkdtempSync(path.join(os.tmpdir(), "matboard-"));
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), "matboard-"));
+  process.on("exit", () =>
+    fs.rmSync(directory, { recursive: true, force: true }),
+  );
+  return directory;
 }
 
 /** Returns a scratch directory with the ios/ and android/ projects that `expo prebuild` generates. */
