@@ -60,15 +60,29 @@ export function createImageFromFile(Skia, bytes) {
   );
 }
 
-export function readRaster(image, hasAlpha) {
+/** Reads from the top left of an SkImage or an SkCanvas. */
+export function readRaster(imageOrCanvas, { width, height, alphaType }) {
   "worklet";
-  // Reading in the image's own alpha type is a plain copy.
-  const { width, height, alphaType } = image.getImageInfo();
   const info = { width, height, alphaType, colorType: ColorType.RGBA_8888 };
-  return {
-    pixels: requireResult(image.readPixels(0, 0, info), "readPixels"),
-    width,
-    height,
-    alphaType: hasAlpha ? alphaType : AlphaType.Opaque,
-  };
+  const pixels = requireResult(
+    imageOrCanvas.readPixels(0, 0, info),
+    "readPixels",
+  );
+  return { pixels, width, height, alphaType };
+}
+
+/** A plain copy, in the image's own alpha type. */
+export function copyToRaster(image) {
+  return readRaster(image, image.getImageInfo());
+}
+
+/** Reads the canvas and not a snapshot: natively, reading an image starts a GPU context on the calling thread. */
+export function drawToRaster(Skia, size, hasAlpha, draw) {
+  "worklet";
+  return withResources((track) => {
+    const canvas = track(createSurface(Skia, size)).getCanvas();
+    draw(canvas);
+    const alphaType = hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque;
+    return readRaster(canvas, { ...size, alphaType });
+  });
 }

@@ -7,60 +7,57 @@ import { createWorkerClient } from "./workerClient";
  * The codec on the browser's decoder and encoder, in a worker. They stand in for the phone's native
  * Skia, which has SIMD; CanvasKit's copies of the same libraries have none.
  */
-export function createBrowserCodec(files) {
+export function createBrowserCodec(files, runner) {
   const client = createWorkerClient(
     () => new Worker(new URL("./codecWorker", window.location.href)),
   );
 
-  async function callWorker(errorCode, methodName, ...args) {
+  async function callWorker(methodName, ...args) {
     try {
       return await client.call(methodName, ...args);
     } catch (cause) {
       if (cause instanceof AppError) throw cause;
+      const code =
+        methodName === "decode"
+          ? ErrorCode.PhotoUnreadable
+          : ErrorCode.RenderFailed;
       throw new AppError(
-        errorCode,
+        code,
         `Codec failed: methodName=${methodName}, reason=${cause.message}`,
         { cause },
       );
     }
   }
 
-  const callHandle = (methodName, handleId, ...args) =>
-    callWorker(ErrorCode.RenderFailed, methodName, handleId, ...args);
-
   return {
     async decode(photo, request) {
-      const uri = await files.getUri(photo.path);
-      const { handleId, isSrgb } = await callWorker(
-        ErrorCode.PhotoUnreadable,
+      const frame = await callWorker(
         "decode",
-        uri,
+        await files.getUri(photo.path),
         photo,
         request,
       );
       return {
-        colorProfile: isSrgb ? null : photo.colorProfile,
-        readRegion: (region) => callHandle("readRegion", handleId, region),
-        close: () => callHandle("close", handleId),
+        colorProfile: frame.isSrgb ? null : photo.colorProfile,
+        // Posting a VideoFrame shares its pixels.
+        readRegion: (region) =>
+          runner.run("readFrameRegion", { frame, photo, region }),
+        close: () => frame.videoFrame.close(),
       };
     },
 
     async createEncoder(size) {
-      const handleId = await callWorker(
-        ErrorCode.RenderFailed,
-        "createEncoder",
-        size,
-      );
+      const encoderId = await callWorker("createEncoder", size);
       return {
         writeTile: (raster, position) =>
-          callHandle(
+          callWorker(
             "writeTile",
-            handleId,
+            encoderId,
             transfer(raster, [raster.pixels.buffer]),
             position,
           ),
-        encode: (options) => callHandle("encode", handleId, options),
-        close: () => callHandle("close", handleId),
+        encode: (options) => callWorker("encode", encoderId, options),
+        close: () => callWorker("closeEncoder", encoderId),
       };
     },
   };

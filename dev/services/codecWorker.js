@@ -2,17 +2,9 @@ import { transfer } from "comlink";
 
 import { createCanvasEncoder } from "./codec/canvasEncoder";
 import { decodeFrame } from "./codec/decodeFrame";
-import { readFrameRegion } from "./codec/readFrameRegion";
 import { exposeWorker } from "./exposeWorker";
 
-// The decoded photos and the encoders that the page holds open.
-const handles = new Map();
-
-function addHandle(handle) {
-  const handleId = crypto.randomUUID();
-  handles.set(handleId, handle);
-  return handleId;
-}
+const encodersById = new Map();
 
 exposeWorker({
   async decode(uri, photo, request) {
@@ -22,31 +14,26 @@ exposeWorker({
       photo,
       request,
     );
-    const handleId = addHandle({
-      readRegion: (region) => readFrameRegion(frame, photo, region),
-      close: () => frame.image.close(),
-    });
-    return { handleId, isSrgb: frame.isSrgb };
+    return transfer(frame, [frame.videoFrame]);
   },
 
-  readRegion(handleId, region) {
-    const raster = handles.get(handleId).readRegion(region);
-    return transfer(raster, [raster.pixels.buffer]);
+  createEncoder(size) {
+    const encoderId = crypto.randomUUID();
+    encodersById.set(encoderId, createCanvasEncoder(size));
+    return encoderId;
   },
 
-  createEncoder: (size) => addHandle(createCanvasEncoder(size)),
+  writeTile: (encoderId, raster, position) =>
+    encodersById.get(encoderId).writeTile(raster, position),
 
-  writeTile: (handleId, raster, position) =>
-    handles.get(handleId).writeTile(raster, position),
-
-  async encode(handleId, options) {
-    const bytes = await handles.get(handleId).encode(options);
+  async encode(encoderId, options) {
+    const bytes = await encodersById.get(encoderId).encode(options);
     return transfer(bytes, [bytes.buffer]);
   },
 
-  close(handleId) {
-    // The handle is missing when the worker that issued it has died.
-    handles.get(handleId)?.close();
-    handles.delete(handleId);
+  closeEncoder(encoderId) {
+    // The encoder is missing when the worker that created it has died.
+    encodersById.get(encoderId)?.close();
+    encodersById.delete(encoderId);
   },
 });

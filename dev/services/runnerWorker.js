@@ -5,25 +5,55 @@ import initializeCanvasKit from "canvaskit-wasm/bin/full/canvaskit";
 import { transfer } from "comlink";
 import { isPlainObject, once } from "es-toolkit";
 
-import { createImageFromRaster, readRaster } from "../../app/imaging/raster";
+import {
+  createImageFromRaster,
+  copyToRaster,
+  readRaster,
+} from "../../app/imaging/raster";
 import { withResources } from "../../app/imaging/render/resourceScope";
+import { AlphaType } from "../../app/imaging/render/skiaEnums";
 import { JOBS } from "../../app/imaging/runner/jobs";
+import { readFrameRegion } from "./codec/readFrameRegion";
 import { exposeWorker } from "./exposeWorker";
+import { createPremultipliedSurface } from "./premultipliedSurface";
 
-const getSkia = once(async (wasmUrl) =>
-  JsiSkApi(await initializeCanvasKit({ locateFile: () => wasmUrl })),
-);
+const getSkia = once(async (wasmUrl) => {
+  const CanvasKit = await initializeCanvasKit({ locateFile: () => wasmUrl });
+  const colorSpace = CanvasKit.ColorSpace.SRGB;
+  return JsiSkApi({
+    ...CanvasKit,
+    MakeSurface: (width, height) =>
+      createPremultipliedSurface(CanvasKit, { width, height, colorSpace }),
+  });
+});
 
 function listBuffers(value) {
   if (ArrayBuffer.isView(value)) return [value.buffer];
   return isPlainObject(value) ? Object.values(value).flatMap(listBuffers) : [];
 }
 
-function toPlainData(result) {
+function isOpaque({ pixels }) {
+  for (let offset = 3; offset < pixels.length; offset += 4) {
+    if (pixels[offset] !== 255) return false;
+  }
+  return true;
+}
+
+/** Unpremultiplied, for the browser's canvas. Converting is slow, and changes nothing in an opaque image. */
+function takeRaster(image) {
+  return withResources((track) => {
+    const raster = copyToRaster(track(image));
+    return isOpaque(raster)
+      ? raster
+      : readRaster(image, { ...raster, alphaType: AlphaType.Unpremul });
+  });
+}
+
+function runSkiaJob(Skia, jobName, input) {
+  const image = input.image && createImageFromRaster(Skia, input.image);
+  const result = JOBS[jobName](Skia, { ...input, image });
   const isSkImage = Boolean(result?.readPixels);
-  return isSkImage
-    ? withResources((track) => readRaster(track(result), true))
-    : result;
+  return isSkImage ? takeRaster(result) : result;
 }
 
 exposeWorker({
@@ -32,9 +62,11 @@ exposeWorker({
   },
 
   async runJob(wasmUrl, jobName, input) {
-    const Skia = await getSkia(wasmUrl);
-    const image = input.image && createImageFromRaster(Skia, input.image);
-    const result = toPlainData(JOBS[jobName](Skia, { ...input, image }));
+    // The browser codec's counterpart of resampleRegion.
+    const result =
+      jobName === "readFrameRegion"
+        ? await readFrameRegion(input)
+        : runSkiaJob(await getSkia(wasmUrl), jobName, input);
     return result && transfer(result, listBuffers(result));
   },
 });

@@ -1,15 +1,17 @@
 const SKIA_FORMATS = ["jpeg", "png", "webp", "gif"];
 // Skia decodes only at full size. This many pixels take about 100 MB.
 const MAX_FULL_DECODE_PIXELS = 26_000_000;
-// The system's reduction is a plain average, so it stops early and leaves the rest to resampleRegion.
-const MIN_REMAINING_REDUCTION = 1.25;
+const MIN_REMAINING_REDUCTION = 1.1;
+// Above what a border takes from a fitted photo, so an Original export never passes through JPEG.
+const MIN_LOSS_HIDING_REDUCTION = 1.75;
 
-/** The power of two by which the system decoder may reduce. Its JPEG decoder does these without resampling. */
-function getDivisor({ reduction, isDraft }) {
-  const allowedReduction = isDraft
-    ? reduction
-    : reduction / MIN_REMAINING_REDUCTION;
-  return 2 ** Math.max(0, Math.floor(Math.log2(allowedReduction)));
+/**
+ * The power of two by which a decoder may reduce; a JPEG decoder's other scales alias.
+ * It only averages, so for an export it leaves some of the reduction to a better filter.
+ */
+export function getDecoderDivisor({ reduction, isDraft }) {
+  const maxDivisor = isDraft ? reduction : reduction / MIN_REMAINING_REDUCTION;
+  return 2 ** Math.max(0, Math.floor(Math.log2(maxDivisor)));
 }
 
 function needsSystemDecoder(photo, divisor) {
@@ -31,11 +33,12 @@ function needsSystemDecoder(photo, divisor) {
  * `longSide` is null for full size.
  */
 export function planTranscode(photo, request) {
-  const divisor = getDivisor(request);
+  const divisor = getDecoderDivisor(request);
   if (!needsSystemDecoder(photo, divisor)) return null;
   // JPEG at quality 100 is many times faster to write than PNG, and the reduction that follows hides its loss.
   const toleratesLoss =
-    request.isDraft || request.reduction >= MIN_REMAINING_REDUCTION;
+    request.isDraft ||
+    (!request.isLossless && request.reduction >= MIN_LOSS_HIDING_REDUCTION);
   return {
     longSide:
       divisor === 1

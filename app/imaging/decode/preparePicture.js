@@ -1,14 +1,14 @@
-import { drawToImage, readRaster } from "../raster";
+import { drawToRaster } from "../raster";
 import { createBackdrop } from "../render/backdrop";
 import { withResources } from "../render/resourceScope";
 import { FilterMode, MipmapMode } from "../render/skiaEnums";
 
-function readReducedRaster(Skia, image, size, hasAlpha) {
+function resizeToRaster(Skia, image, size, hasAlpha) {
   "worklet";
-  if (size.width === image.width() && size.height === image.height())
-    return readRaster(image, hasAlpha);
-  return withResources((track) => {
-    const reduced = drawToImage(Skia, size, (canvas) => {
+  return drawToRaster(Skia, size, hasAlpha, (canvas) => {
+    if (size.width === image.width() && size.height === image.height()) {
+      canvas.drawImage(image, 0, 0);
+    } else {
       canvas.scale(size.width / image.width(), size.height / image.height());
       canvas.drawImageOptions(
         image,
@@ -17,8 +17,20 @@ function readReducedRaster(Skia, image, size, hasAlpha) {
         FilterMode.Linear,
         MipmapMode.Linear,
       );
-    });
-    return readRaster(track(reduced), hasAlpha);
+    }
+  });
+}
+
+function createBackdropRaster(Skia, image, hasAlpha) {
+  "worklet";
+  return withResources((track) => {
+    const backdrop = track(createBackdrop(Skia, image));
+    return resizeToRaster(
+      Skia,
+      backdrop,
+      { width: backdrop.width(), height: backdrop.height() },
+      hasAlpha,
+    );
   });
 }
 
@@ -26,7 +38,7 @@ function readReducedRaster(Skia, image, size, hasAlpha) {
 export function prepareBackdrop(Skia, { image, hasAlpha }) {
   "worklet";
   return withResources((track) =>
-    readRaster(track(createBackdrop(Skia, track(image))), hasAlpha),
+    createBackdropRaster(Skia, track(image), hasAlpha),
   );
 }
 
@@ -36,9 +48,9 @@ export function preparePicture(Skia, { image, hasAlpha, size, saliencySize }) {
   return withResources((track) => {
     track(image);
     return {
-      workingCopy: readReducedRaster(Skia, image, size, hasAlpha),
-      saliencyInput: readReducedRaster(Skia, image, saliencySize, hasAlpha),
-      backdrop: readRaster(track(createBackdrop(Skia, image)), hasAlpha),
+      workingCopy: resizeToRaster(Skia, image, size, hasAlpha),
+      saliencyInput: resizeToRaster(Skia, image, saliencySize, hasAlpha),
+      backdrop: createBackdropRaster(Skia, image, hasAlpha),
     };
   });
 }

@@ -1,24 +1,18 @@
-// Skia's filters do not widen with the reduction, so one pass would alias. A large reduction
-// therefore averages 2×2 pixels until it is small, samples at twice the size, and averages once more.
+// Skia's filters do not widen with the reduction, so one pass would alias. A region is therefore
+// halved until the reduction is small, low-pass filtered, and only then sampled with a cubic filter.
 import { createCopyPaint, drawToImage } from "../raster";
-import {
-  clampRect,
-  getReduction,
-  getRelativeRect,
-  isPixelCopy,
-  roundRectOutward,
-  scaleRect,
-  scaleSize,
-} from "../rects";
+import { getReduction, getRelativeRect, isPixelCopy } from "../rects";
+import { createLinearShader } from "../render/drawImage";
 import { withResources } from "../render/resourceScope";
-import { FilterMode, MipmapMode, TileMode } from "../render/skiaEnums";
+import { MipmapMode, TileMode } from "../render/skiaEnums";
+import { planReduction } from "./planReduction";
 
-// These three values gave the closest match to Lanczos3 on photos and on a zone plate.
-const MAX_CUBIC_REDUCTION = 2.5;
-const MAX_SHARPENED_REDUCTION = 1.75;
-const SHARPENING_CUBIC_C = 1;
-const CATMULL_ROM_C = 0.5;
-const CUBIC_RADIUS = 2;
+// These values gave the closest match to Lanczos3 on photos and on a zone plate.
+const MIN_LOW_PASS_REDUCTION = 1.2;
+const LOW_PASS_SHARPNESS_SLOPE = 0.85;
+const SAMPLING_SHARPNESS = 0.6;
+
+const LOW_PASS_ORIGIN = { x: -0.5, y: -0.5 };
 
 function copyRect(Skia, image, rect) {
   "worklet";
@@ -27,11 +21,18 @@ function copyRect(Skia, image, rect) {
   });
 }
 
-function sampleShader(Skia, createShader, rect, size) {
+/** `sharpness` is the C of a Mitchell-Netravali filter whose B is 0. */
+function createCubicShader(image, sharpness) {
+  "worklet";
+  return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, 0, sharpness);
+}
+
+/** Returns `rect` of `shader` as an image of `size`, and disposes `shader`. */
+function sampleShader(Skia, shader, rect, size) {
   "worklet";
   return drawToImage(Skia, size, (canvas, track) => {
     const paint = track(createCopyPaint(Skia));
-    paint.setShader(track(createShader(TileMode.Clamp)));
+    paint.setShader(track(shader));
     canvas.scale(size.width / rect.width, size.height / rect.height);
     canvas.translate(-rect.x, -rect.y);
     canvas.drawPaint(paint);
@@ -42,45 +43,21 @@ function halveImage(Skia, image) {
   "worklet";
   const width = Math.ceil(image.width() / 2);
   const height = Math.ceil(image.height() / 2);
-  return sampleShader(
-    Skia,
-    (tileMode) =>
-      image.makeShaderOptions(
-        tileMode,
-        tileMode,
-        FilterMode.Linear,
-        MipmapMode.None,
-      ),
-    { x: 0, y: 0, width: 2 * width, height: 2 * height },
-    { width, height },
-  );
+  const rect = { x: 0, y: 0, width: 2 * width, height: 2 * height };
+  const shader = createLinearShader(image, MipmapMode.None);
+  return sampleShader(Skia, shader, rect, { width, height });
 }
 
-function sampleCubic(Skia, image, rect, size, cubicC) {
+/** Samples `image` at the corners of its pixels, which cancels a one-pixel pattern. */
+function lowPassImage(Skia, image, reduction) {
   "worklet";
-  if (isPixelCopy(rect, size)) return copyRect(Skia, image, rect);
-  return sampleShader(
-    Skia,
-    (tileMode) => image.makeShaderCubic(tileMode, tileMode, 0, cubicC),
-    rect,
-    size,
-  );
-}
-
-/** The pixels that filtering `rect` reads, aligned so that every rect of `bounds` averages the same groups. */
-function getInputRect(rect, bounds, divisor) {
-  "worklet";
-  const reducedRect = scaleRect(
-    getRelativeRect(rect, bounds),
-    1 / divisor,
-    1 / divisor,
-  );
-  const { x, y, width, height } = scaleRect(
-    roundRectOutward(reducedRect, CUBIC_RADIUS),
-    divisor,
-    divisor,
-  );
-  return clampRect({ x: bounds.x + x, y: bounds.y + y, width, height }, bounds);
+  const sharpness = (2 - reduction) * LOW_PASS_SHARPNESS_SLOPE;
+  const shader =
+    sharpness > 0
+      ? createCubicShader(image, sharpness)
+      : createLinearShader(image, MipmapMode.None);
+  const size = { width: image.width() + 1, height: image.height() + 1 };
+  return sampleShader(Skia, shader, { ...LOW_PASS_ORIGIN, ...size }, size);
 }
 
 /**
@@ -91,32 +68,21 @@ export function resampleRegion(Skia, { image, rect, bounds, size }) {
   "worklet";
   if (isPixelCopy(rect, size)) return copyRect(Skia, image, rect);
 
-  const reduction = getReduction({ rect, size });
-  let divisor = 1;
-  while (reduction / divisor > MAX_CUBIC_REDUCTION) divisor *= 2;
-  const inputRect = getInputRect(rect, bounds, divisor);
-
+  const plan = planReduction({ rect, bounds, size });
   return withResources((track) => {
-    let reduced = track(copyRect(Skia, image, inputRect));
-    for (let step = 1; step < divisor; step *= 2)
-      reduced = track(halveImage(Skia, reduced));
-    const reducedRect = scaleRect(
-      getRelativeRect(rect, inputRect),
-      1 / divisor,
-      1 / divisor,
-    );
-    if (reduction <= 1)
-      return sampleCubic(Skia, reduced, reducedRect, size, CATMULL_ROM_C);
-
-    const cubicC =
-      reduction / divisor < MAX_SHARPENED_REDUCTION
-        ? SHARPENING_CUBIC_C
-        : CATMULL_ROM_C;
-    return halveImage(
-      Skia,
-      track(
-        sampleCubic(Skia, reduced, reducedRect, scaleSize(size, 2), cubicC),
-      ),
-    );
+    let filtered = track(copyRect(Skia, image, plan.inputRect));
+    let filteredRect = plan.reducedRect;
+    for (let step = 0; step < plan.halvingCount; step += 1) {
+      filtered = track(halveImage(Skia, filtered));
+    }
+    const reduction = getReduction({ rect: filteredRect, size });
+    if (reduction >= MIN_LOW_PASS_REDUCTION) {
+      filtered = track(lowPassImage(Skia, filtered, reduction));
+      filteredRect = getRelativeRect(filteredRect, LOW_PASS_ORIGIN);
+    }
+    if (isPixelCopy(filteredRect, size))
+      return copyRect(Skia, filtered, filteredRect);
+    const shader = createCubicShader(filtered, SAMPLING_SHARPNESS);
+    return sampleShader(Skia, shader, filteredRect, size);
   });
 }

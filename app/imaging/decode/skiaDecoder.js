@@ -7,7 +7,7 @@ import {
   resizeRect,
   roundRectOutward,
 } from "../rects";
-import { getOrientationMatrix } from "./orientation";
+import { getOrientationMatrix, hideOrientation } from "./orientation";
 import { planTranscode } from "./planTranscode";
 
 /** A file that Skia can decode: `rect` of it holds `request.bounds` of the photo at `decodedSize`. */
@@ -41,11 +41,10 @@ export async function decodeWithSkia(
     photo,
     request,
   );
-  // Skia applies the orientation of a JPEG or WebP itself.
-  const orientation = header.format === "png" ? header.orientation : 1;
   const image = await runner.run("decodeFile", {
-    bytes: removeColorProfile(bytes),
-    matrix: getOrientationMatrix(orientation, header),
+    bytes: hideOrientation(removeColorProfile(bytes), header.format),
+    hasAlpha: photo.hasAlpha,
+    matrix: getOrientationMatrix(header.orientation, header),
     rect,
   });
   if (!image)

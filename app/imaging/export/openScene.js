@@ -42,6 +42,7 @@ export async function openScene(services, photo, sessions) {
   const source = await services.codec.decode(photo, {
     bounds: uniteRects(regions.map((region) => region.bounds)),
     reduction: Math.min(...regions.map(getReduction)),
+    isLossless: mainSession.format === "png",
     // Color is adjusted in the photo's own space, so an adjusted photo is converted by the renderer.
     prefersSrgb: !isOriginalTier && !isColorActive(mainSession.color),
   });

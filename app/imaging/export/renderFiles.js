@@ -7,11 +7,15 @@ import { writeMetadata } from "../metadata/writeMetadata";
 import { encodeCanvas } from "./encodeCanvas";
 import { exportLosslessly } from "./losslessExport";
 import { openScene } from "./openScene";
+import { processConcurrently } from "./processConcurrently";
 import { renderSlide } from "./renderSlide";
 
+// A Social file is drawn while the one before it is encoded. Two Original canvases could exhaust memory.
+const CONCURRENT_FILE_COUNT = { original: 1, social: 2 };
+
 /**
- * Produces every file of `editSession` in order, from at most one decode, and awaits
- * `onFile({ bytes, session, slideIndex, isLossless })` for each before it starts the next.
+ * Produces every file of `editSession` from at most one decode, and awaits
+ * `onFile({ bytes, session, slideIndex, isLossless })` for each in order.
  */
 export async function renderFiles(services, photo, editSession, onFile) {
   const { codec, runner } = services;
@@ -20,15 +24,22 @@ export async function renderFiles(services, photo, editSession, onFile) {
     range(session.slideCount).map((slideIndex) => ({ session, slideIndex })),
   );
   let scene = null;
+  let drawnCount = 0;
+  let lastDelivery = null;
+
+  const loadScene = once(async () => {
+    scene = await openScene(services, photo, sessions);
+  });
   const closeSource = once(() => scene?.source.close());
 
   async function renderOutput(output) {
-    scene ??= await openScene(services, photo, sessions);
+    await loadScene();
     const encoder = await codec.createEncoder(getSlideSize(output.session));
     try {
       await renderSlide({ ...output, runner, scene, encoder });
+      drawnCount += 1;
       // Encoding takes memory of its own, so the source is released first.
-      if (output === outputs.at(-1)) closeSource();
+      if (drawnCount === outputs.length) closeSource();
       const bytes = await encodeCanvas(encoder, output.session);
       return { bytes, iccBytes: scene.iccBytes, isLossless: false };
     } finally {
@@ -36,23 +47,26 @@ export async function renderFiles(services, photo, editSession, onFile) {
     }
   }
 
-  try {
-    for (const output of outputs) {
-      const { bytes, iccBytes, isLossless } =
-        (await exportLosslessly(services, photo, output.session)) ??
-        (await renderOutput(output));
-      const policy = getMetadataPolicy(output.session);
-      await onFile({
-        ...output,
-        isLossless,
-        bytes: writeMetadata(bytes, {
-          metadata: photo.metadata,
-          policy,
-          iccBytes,
-        }),
-      });
-    }
-  } finally {
-    closeSource();
+  async function deliverOutput(output, previousDelivery) {
+    const { bytes, iccBytes, isLossless } =
+      (await exportLosslessly(services, photo, output.session)) ??
+      (await renderOutput(output));
+    const policy = getMetadataPolicy(output.session);
+    const fileBytes = writeMetadata(bytes, {
+      metadata: photo.metadata,
+      policy,
+      iccBytes,
+    });
+    await previousDelivery;
+    await onFile({ ...output, isLossless, bytes: fileBytes });
   }
+
+  await processConcurrently(
+    outputs,
+    CONCURRENT_FILE_COUNT[editSession.exportTier],
+    (output) => {
+      lastDelivery = deliverOutput(output, lastDelivery);
+      return lastDelivery;
+    },
+  ).finally(closeSource);
 }

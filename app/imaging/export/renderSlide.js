@@ -1,8 +1,7 @@
-import { range } from "es-toolkit";
-
 import { getOutputSize, getSlideSize } from "../../utils/outputSize";
 import { getRelativeRect } from "../rects";
 import { getTileRegion, splitIntoTiles } from "./planTiles";
+import { processConcurrently } from "./processConcurrently";
 
 function normalizeRect({ x, y, width, height }, { sourceWidth, sourceHeight }) {
   return {
@@ -11,19 +10,6 @@ function normalizeRect({ x, y, width, height }, { sourceWidth, sourceHeight }) {
     w: width / sourceWidth,
     h: height / sourceHeight,
   };
-}
-
-/** After a failure it starts no more items, and waits for the running ones, which still use the caller's images. */
-async function processConcurrently(items, concurrency, processItem) {
-  const queue = [...items];
-  const errors = [];
-  async function drainQueue() {
-    while (queue.length > 0 && errors.length === 0) {
-      await processItem(queue.shift()).catch((error) => errors.push(error));
-    }
-  }
-  await Promise.all(range(concurrency).map(drainQueue));
-  if (errors.length > 0) throw errors[0];
 }
 
 /** Draws one file of `session` into `encoder`, tile by tile. Slides are rects of one canvas, so they join exactly. */

@@ -38,7 +38,7 @@ export function renderTile(
     };
     return drawToImage(Skia, tileRect, (canvas) => {
       canvas.translate(-tileRect.x, -tileRect.y);
-      renderSession(Skia, canvas, tilePicture, session, size);
+      renderSession(Skia, canvas, tilePicture, session, size, tileRect);
     });
   });
 }

@@ -1,6 +1,6 @@
 import { getOutputSize } from "../../utils/outputSize";
 import { describePicture } from "../decode/loadPicture";
-import { readRaster } from "../raster";
+import { copyToRaster } from "../raster";
 import { getSizeRect, scaleSize } from "../rects";
 import { loadOverlayAssets } from "./overlayAssets";
 
@@ -10,8 +10,8 @@ const JPEG_QUALITY = 85;
 /** Writes a small JPEG of `session` to `path`. It reads `picture` at once, so the caller may then dispose it. */
 export async function writeThumbnail(services, { picture, session, path }) {
   const { codec, files, runner } = services;
-  const raster = readRaster(picture.image, picture.hasAlpha);
-  const backdrop = readRaster(picture.backdrop, picture.hasAlpha);
+  const raster = copyToRaster(picture.image);
+  const backdrop = copyToRaster(picture.backdrop);
   const outputSize = getOutputSize(session);
   const size = scaleSize(
     outputSize,

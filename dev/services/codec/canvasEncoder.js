@@ -1,24 +1,26 @@
-import { createContext, releaseContext } from "./softwareCanvas";
+/** Collects unpremultiplied Rasters on a canvas and encodes it. */
+export function createCanvasEncoder({ width, height }) {
+  const canvas = new OffscreenCanvas(width, height);
+  // This option keeps the canvas in main memory, where no texture limit applies.
+  const context = canvas.getContext("2d", { willReadFrequently: true });
 
-export function createCanvasEncoder(size) {
-  const context = createContext(size);
   return {
-    writeTile({ pixels, width, height }, { x, y }) {
-      context.putImageData(
-        new ImageData(new Uint8ClampedArray(pixels.buffer), width, height),
-        x,
-        y,
-      );
+    writeTile(raster, { x, y }) {
+      const data = new Uint8ClampedArray(raster.pixels.buffer);
+      context.putImageData(new ImageData(data, raster.width), x, y);
     },
 
     async encode({ format, quality }) {
-      const blob = await context.canvas.convertToBlob({
+      const blob = await canvas.convertToBlob({
         type: `image/${format}`,
         quality: quality / 100,
       });
       return new Uint8Array(await blob.arrayBuffer());
     },
 
-    close: () => releaseContext(context),
+    close() {
+      // Frees the pixels without waiting for garbage collection.
+      canvas.width = 0;
+    },
   };
 }

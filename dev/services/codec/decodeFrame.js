@@ -1,67 +1,72 @@
-// A Frame is { image, width, height, orientation, isSrgb }: a canvas image source, its upright size,
-// the EXIF orientation that drawing must still apply, and whether drawing converts it to sRGB.
-import { clamp } from "es-toolkit";
-
+// A Frame is { videoFrame, scale, orientation, isSrgb }: the decoded pixels, their size relative to
+// the photo's, the EXIF orientation that they still need, and whether reading converts them to sRGB.
+import {
+  hideOrientation,
+  orientSize,
+} from "../../../app/imaging/decode/orientation";
+import { getDecoderDivisor } from "../../../app/imaging/decode/planTranscode";
 import { decodeHeic } from "./decodeHeic";
 
-// JPEG decodes at any n/8 of its size, for less than a full decode costs.
-const JPEG_BLOCK_SIDE = 8;
-// That reduction is close to a plain average, so it stops early and leaves the rest to resizePixels.
-const MIN_REMAINING_REDUCTION = 1.25;
+const MAX_JPEG_DIVISOR = 8;
 
-function orientSize({ width, height }, orientation) {
-  return orientation >= 5
-    ? { width: height, height: width }
-    : { width, height };
+function getDecodeScale(photo, request) {
+  if (photo.format !== "jpeg") return 1;
+  return 1 / Math.min(getDecoderDivisor(request), MAX_JPEG_DIVISOR);
 }
 
-function getJpegDecodeSize(photo, { reduction, isDraft }) {
-  const scale = (isDraft ? 1 : MIN_REMAINING_REDUCTION) / reduction;
-  const blockSide = clamp(
-    Math.ceil(JPEG_BLOCK_SIDE * scale),
-    1,
-    JPEG_BLOCK_SIDE,
-  );
+async function decodeAtScale(buffer, photo, scale, colorSpaceConversion) {
   const storedSize = orientSize(photo, photo.orientation);
-  return {
-    desiredWidth: Math.ceil((storedSize.width * blockSide) / JPEG_BLOCK_SIDE),
-    desiredHeight: Math.ceil((storedSize.height * blockSide) / JPEG_BLOCK_SIDE),
-  };
+  const decoder = new ImageDecoder({
+    data: buffer,
+    transfer: [buffer],
+    type: `image/${photo.format}`,
+    colorSpaceConversion,
+    desiredWidth: Math.ceil(storedSize.width * scale),
+    desiredHeight: Math.ceil(storedSize.height * scale),
+  });
+  try {
+    return (await decoder.decode()).image;
+  } finally {
+    decoder.close();
+  }
+}
+
+/** Gives libjpeg's own RGB. At full size ImageDecoder gives YUV, whose conversion differs by a level or two. */
+async function decodeJpegExactly(buffer, colorSpaceConversion) {
+  const blob = new Blob([hideOrientation(new Uint8Array(buffer), "jpeg")]);
+  const bitmap = await createImageBitmap(blob, { colorSpaceConversion });
+  const videoFrame = new VideoFrame(bitmap, { timestamp: 0 });
+  bitmap.close();
+  return videoFrame;
 }
 
 async function decodeWithBrowser(buffer, photo, request) {
   const isSrgb =
     photo.needsDecoderConversion ||
     Boolean(request.prefersSrgb && photo.colorProfile?.isWideGamut);
-  const decoder = new ImageDecoder({
-    data: buffer,
-    transfer: [buffer],
-    type: `image/${photo.format}`,
-    colorSpaceConversion: isSrgb ? "default" : "none",
-    ...(photo.format === "jpeg" && getJpegDecodeSize(photo, request)),
-  });
-  try {
-    const { image } = await decoder.decode();
-    // Chromium reads the orientation of some formats only.
-    const orientation = image.rotation || image.flip ? 1 : photo.orientation;
-    const size = orientSize(
-      { width: image.displayWidth, height: image.displayHeight },
-      orientation,
-    );
-    return { image, ...size, orientation, isSrgb };
-  } finally {
-    decoder.close();
-  }
+  const colorSpaceConversion = isSrgb ? "default" : "none";
+  const scale = getDecodeScale(photo, request);
+  const videoFrame =
+    request.isLossless && photo.format === "jpeg" && scale === 1
+      ? await decodeJpegExactly(buffer, colorSpaceConversion)
+      : await decodeAtScale(buffer, photo, scale, colorSpaceConversion);
+  return { videoFrame, scale, orientation: photo.orientation, isSrgb };
 }
 
-async function decodeWithLibheif(buffer) {
+async function decodeWithLibheif(buffer, photo) {
   const { data, width, height } = await decodeHeic(new Uint8Array(buffer));
-  const image = await createImageBitmap(new ImageData(data, width, height));
-  return { image, width, height, orientation: 1, isSrgb: false };
+  const videoFrame = new VideoFrame(data, {
+    format: photo.hasAlpha ? "RGBA" : "RGBX",
+    codedWidth: width,
+    codedHeight: height,
+    timestamp: 0,
+    transfer: [data.buffer],
+  });
+  return { videoFrame, scale: 1, orientation: 1, isSrgb: false };
 }
 
 export function decodeFrame(buffer, photo, request) {
   return photo.format === "heic"
-    ? decodeWithLibheif(buffer)
+    ? decodeWithLibheif(buffer, photo)
     : decodeWithBrowser(buffer, photo, request);
 }

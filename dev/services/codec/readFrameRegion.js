@@ -1,55 +1,103 @@
-import { getOrientationMatrix } from "../../../app/imaging/decode/orientation";
 import {
-  clampRect,
-  getReduction,
-  getRelativeRect,
+  getOrientationMatrix,
+  orientSize,
+} from "../../../app/imaging/decode/orientation";
+import { planReduction } from "../../../app/imaging/decode/planReduction";
+import {
   isPixelCopy,
-  resizeRect,
-  roundRectOutward,
+  scaleRect,
+  transformRect,
 } from "../../../app/imaging/rects";
+import { invertMatrix } from "../../../app/imaging/render/matrix";
 import { AlphaType } from "../../../app/imaging/render/skiaEnums";
-import { FILTER_RADIUS, premultiplyPixels, resizePixels } from "./resizePixels";
-import { createContext, releaseContext } from "./softwareCanvas";
+import { halvePixels, resizePixels } from "./resizePixels";
 
-function readUprightPixels(frame, rect) {
-  const context = createContext(rect);
-  const [a, c, e, b, d, f] = getOrientationMatrix(frame.orientation, frame);
-  // A transform, because Chromium crops the wrong region of an image that has an orientation.
-  context.setTransform(a, b, c, d, e - rect.x, f - rect.y);
-  context.imageSmoothingEnabled = false;
-  context.drawImage(frame.image, 0, 0);
-  const imageData = context.getImageData(0, 0, rect.width, rect.height);
-  releaseContext(context);
-  return imageData;
+/** The RGBA words of a rect. A frame with subsampled chroma is read only from even coordinates. */
+async function copyPixels(videoFrame, { x, y, width, height }) {
+  const rect = {
+    x: x - (x % 2),
+    y: y - (y % 2),
+    width: width + (x % 2),
+    height: height + (y % 2),
+  };
+  const words = new Int32Array(rect.width * rect.height);
+  await videoFrame.copyTo(words, { rect, format: "RGBA" });
+  if (rect.width === width && rect.height === height) return words;
+
+  const cropped = new Int32Array(width * height);
+  for (let row = 0; row < height; row += 1) {
+    const start = (row + (y % 2)) * rect.width + (x % 2);
+    cropped.set(words.subarray(start, start + width), row * width);
+  }
+  return cropped;
 }
 
-/** The Raster of `region`, which is in the photo's pixels, from a `frame` of any size. */
-export function readFrameRegion(frame, photo, region) {
-  const { size } = region;
-  const rect = resizeRect(region.rect, photo, frame);
-  const createRaster = ({ buffer }, alphaType) => ({
-    pixels: new Uint8Array(buffer),
-    width: size.width,
-    height: size.height,
-    alphaType: photo.hasAlpha ? alphaType : AlphaType.Opaque,
-  });
-  if (isPixelCopy(rect, size))
-    return createRaster(
-      readUprightPixels(frame, rect).data,
-      AlphaType.Unpremul,
-    );
+/** Turns stored pixels upright. `size` is upright. */
+function orientPixels(words, size, orientation) {
+  if (orientation === 1) return words;
+  const { width, height } = size;
+  const storedWidth = orientSize(size, orientation).width;
+  const toStored = invertMatrix(getOrientationMatrix(orientation, size));
+  function getStoredIndex(x, y) {
+    const pixelRect = transformRect({ x, y, width: 1, height: 1 }, toStored);
+    return (pixelRect.y * storedWidth + pixelRect.x) | 0;
+  }
 
-  const margin = Math.ceil(
-    FILTER_RADIUS * Math.max(1, getReduction({ rect, size })),
-  );
-  const inputRect = clampRect(
-    roundRectOutward(rect, margin),
-    roundRectOutward(resizeRect(region.bounds, photo, frame)),
-  );
-  const input = readUprightPixels(frame, inputRect);
-  if (photo.hasAlpha) premultiplyPixels(input.data);
-  return createRaster(
-    resizePixels(input, getRelativeRect(rect, inputRect), size),
-    AlphaType.Premul,
-  );
+  const upright = new Int32Array(words.length);
+  const step = getStoredIndex(1, 0) - getStoredIndex(0, 0);
+  for (let y = 0; y < height; y += 1) {
+    const rowStart = getStoredIndex(0, y);
+    for (let x = 0; x < width; x += 1)
+      upright[y * width + x] = words[rowStart + x * step];
+  }
+  return upright;
+}
+
+/** Keeps the color of transparent pixels from bleeding into their neighbors. */
+function premultiplyPixels(words) {
+  const channels = new Uint8ClampedArray(words.buffer);
+  for (let offset = 0; offset < channels.length; offset += 4) {
+    const opacity = channels[offset + 3] / 255;
+    if (opacity === 1) continue;
+    channels[offset] *= opacity;
+    channels[offset + 1] *= opacity;
+    channels[offset + 2] *= opacity;
+  }
+}
+
+async function readStoredPixels(videoFrame, region, hasAlpha) {
+  const isCopy = isPixelCopy(region.rect, region.size);
+  const { inputRect, halvingCount, reducedRect } = planReduction(region);
+  const words = await copyPixels(videoFrame, isCopy ? region.rect : inputRect);
+  if (hasAlpha) premultiplyPixels(words);
+  if (isCopy) return words;
+
+  let image = { words, width: inputRect.width, height: inputRect.height };
+  for (let step = 0; step < halvingCount; step += 1) image = halvePixels(image);
+  return resizePixels(image, reducedRect, region.size);
+}
+
+/** The Raster of `region`, which is in the photo's upright pixels. Closes this thread's reference to the Frame. */
+export async function readFrameRegion({ frame, photo, region }) {
+  const { videoFrame, scale, orientation } = frame;
+  const toStored = invertMatrix(getOrientationMatrix(orientation, photo));
+  const toFrameRect = (rect) =>
+    scaleRect(transformRect(rect, toStored), scale, scale);
+  const storedRegion = {
+    rect: toFrameRect(region.rect),
+    bounds: toFrameRect(region.bounds),
+    size: orientSize(region.size, orientation),
+  };
+  const words = await readStoredPixels(
+    videoFrame,
+    storedRegion,
+    photo.hasAlpha,
+  ).finally(() => videoFrame.close());
+  return {
+    pixels: new Uint8Array(
+      orientPixels(words, region.size, orientation).buffer,
+    ),
+    ...region.size,
+    alphaType: photo.hasAlpha ? AlphaType.Premul : AlphaType.Opaque,
+  };
 }

@@ -1,0 +1,2 @@
+require("@babel/register");
+require("./sizes/runSizeChecks").runSizeChecks();
