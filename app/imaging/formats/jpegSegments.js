@@ -14,8 +14,6 @@ export const JpegMarker = {
   APP1: 0xe1,
   APP2: 0xe2,
   APP14: 0xee,
-  APP15: 0xef,
-  COM: 0xfe,
 };
 
 /** Offset of the next segment's 0xFF, or -1. Skips entropy-coded data, restart markers and fill bytes. */

@@ -110,6 +110,12 @@ describe("XMP", () => {
 });
 
 describe("damaged EXIF", () => {
+  it("is read whatever byte pads the JPEG signature", async () => {
+    const bytes = await createGpsPhoto();
+    bytes[findBytes(bytes, "Exif") + 5] = 0xff;
+    expect(probeImage(bytes).metadata.camera).toBe("Canon EOS R5");
+  });
+
   it("gives no tags when the TIFF header is unreadable", async () => {
     const bytes = await createGpsPhoto();
     bytes[findBytes(bytes, "II*")] = 0;

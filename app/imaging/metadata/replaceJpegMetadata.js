@@ -4,6 +4,7 @@ import { JpegMarker, readAllJpegSegments } from "../formats/jpegSegments";
 
 // Version 1.01, square pixels, no thumbnail.
 const JFIF_DATA = [1, 1, 0, 0, 1, 0, 1, 0, 0];
+const EXIF_PADDING = [0];
 // A segment's 65,535 bytes, less its length, signature, sequence number and count.
 const MAX_ICC_PART_LENGTH = 65_519;
 
@@ -36,7 +37,9 @@ export function replaceJpegMetadata(bytes, { exifBytes, iccBytes }) {
   return concatBytes([
     [0xff, JpegMarker.SOI],
     encodeSegment(JpegApplication.Jfif, JFIF_DATA),
-    ...(exifBytes ? [encodeSegment(JpegApplication.Exif, exifBytes)] : []),
+    ...(exifBytes
+      ? [encodeSegment(JpegApplication.Exif, EXIF_PADDING, exifBytes)]
+      : []),
     ...(iccBytes ? encodeIccSegments(iccBytes) : []),
     ...listImageParts(bytes),
   ]);

@@ -1,11 +1,10 @@
 import { AppError, ErrorCode } from "../../utils/errors";
 import { detectFormat } from "../formats/readContainer";
-import { CAPTURE_TAGS, FieldType, GPS_TAGS, IMAGE_TAGS } from "./allowedTags";
+import { CAPTURE_TAGS, GPS_TAGS, IMAGE_TAGS } from "./allowedTags";
 import { encodeExif } from "./encodeExif";
 import { replaceJpegMetadata } from "./replaceJpegMetadata";
 import { replacePngMetadata } from "./replacePngMetadata";
 
-const ORIENTATION_TAG = { id: 0x0112, type: FieldType.Short };
 const METADATA_REPLACERS = {
   jpeg: replaceJpegMetadata,
   png: replacePngMetadata,
@@ -17,13 +16,10 @@ function listFields(tagDefinitions, tags) {
     .map(({ id, type, name }) => ({ id, type, value: tags[name] }));
 }
 
-function buildExif(tags, { keepCameraDate, keepLocation }, orientation) {
+function buildExif(tags, { keepCameraDate, keepLocation }) {
   const imageFields = keepCameraDate ? listFields(IMAGE_TAGS, tags) : [];
   const captureFields = keepCameraDate ? listFields(CAPTURE_TAGS, tags) : [];
   const gpsFields = keepLocation ? listFields(GPS_TAGS, tags) : [];
-  if (orientation !== 1) {
-    imageFields.push({ ...ORIENTATION_TAG, value: orientation });
-  }
   const isEmpty = [imageFields, captureFields, gpsFields].flat().length === 0;
   return isEmpty ? null : encodeExif({ imageFields, captureFields, gpsFields });
 }
@@ -31,11 +27,10 @@ function buildExif(tags, { keepCameraDate, keepLocation }, orientation) {
 /**
  * Returns a copy of an encoded JPEG or PNG whose only metadata is the profile `iccBytes` (or none) and
  * the tags of `metadata` that `policy` ({ keepCameraDate, keepLocation }) allows.
- * `orientation` is the EXIF orientation of the encoded pixels.
  */
 export function writeMetadata(
   encodedBytes,
-  { metadata, policy, iccBytes = null, orientation = 1 },
+  { metadata, policy, iccBytes = null },
 ) {
   const format = detectFormat(encodedBytes);
   const replaceMetadata = METADATA_REPLACERS[format];
@@ -45,6 +40,6 @@ export function writeMetadata(
       `encodedBytes must be JPEG or PNG: format=${format}`,
     );
   }
-  const exifBytes = buildExif(metadata.tags, policy, orientation);
+  const exifBytes = buildExif(metadata.tags, policy);
   return replaceMetadata(encodedBytes, { exifBytes, iccBytes });
 }

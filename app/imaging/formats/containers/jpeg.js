@@ -4,7 +4,7 @@ import { JpegMarker, readAllJpegSegments } from "../jpegSegments";
 /** The marker and leading signature that identify each kind of application segment. */
 export const JpegApplication = {
   Jfif: { marker: JpegMarker.APP0, signature: "JFIF\0" },
-  Exif: { marker: JpegMarker.APP1, signature: "Exif\0\0" },
+  Exif: { marker: JpegMarker.APP1, signature: "Exif\0" },
   Xmp: { marker: JpegMarker.APP1, signature: "http://ns.adobe.com/xap/1.0/\0" },
   Icc: { marker: JpegMarker.APP2, signature: "ICC_PROFILE\0" },
   Adobe: { marker: JpegMarker.APP14, signature: "Adobe" },
@@ -92,7 +92,8 @@ export function readJpeg(bytes) {
     isComplete: scans.length > 0 && hasEnd,
     mcuSize: hasCroppableBlocks ? getMcuSize(components) : null,
     iccBytes: joinIccPayloads(readPayloads(JpegApplication.Icc)),
-    exifBytes: readPayloads(JpegApplication.Exif)[0],
+    // A padding byte follows the signature. Decoders accept any value there.
+    exifBytes: readPayloads(JpegApplication.Exif)[0]?.subarray(1),
     xmpBytes: readPayloads(JpegApplication.Xmp)[0],
   };
 }
