@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useStores } from "../context/AppContext";
 import useOpenEditor from "./useOpenEditor";
 
@@ -6,10 +7,14 @@ const LIBRARY_REASSURANCE = "Nothing in your photo library is deleted.";
 export default function useRecentActions() {
   const { notices, recents } = useStores();
   const { openStoredSession } = useOpenEditor();
+  const [openingId, setOpeningId] = useState(null);
 
   async function openEntry(entry) {
+    if (openingId) return;
+    setOpeningId(entry.id);
     const isOpened = await openStoredSession(entry.session, { isSaved: true });
     if (!isOpened) await recents.getState().verifySource(entry);
+    setOpeningId(null);
   }
 
   async function confirmRemoveEntry(entry) {
@@ -33,5 +38,5 @@ export default function useRecentActions() {
     if (isConfirmed) await recents.getState().clearRecentEdits();
   }
 
-  return { openEntry, confirmRemoveEntry, confirmClearEntries };
+  return { openingId, openEntry, confirmRemoveEntry, confirmClearEntries };
 }

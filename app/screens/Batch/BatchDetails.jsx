@@ -11,7 +11,7 @@ import useRunBatch from "./useRunBatch";
 /** Why each photo failed or was skipped. A retry uses the current settings and leaves the saved photos alone. */
 export default function BatchDetails({ onDismiss }) {
   const navigation = useNavigation();
-  const { items, settings } = useAppStore("batch");
+  const { items, settings, updateSettings } = useAppStore("batch");
   const isPro = useAppStore("entitlement", (state) => state.isPro);
   const runBatch = useRunBatch();
 
@@ -26,6 +26,11 @@ export default function BatchDetails({ onDismiss }) {
     (item) => predictResult(item, settings, isPro).status === "skipped",
   );
 
+  function saveLockedItemsAsSocial() {
+    updateSettings({ exportTier: "social" });
+    runBatch(lockedItems);
+  }
+
   const footer = (
     <>
       {failed.length > 0 && (
@@ -39,11 +44,18 @@ export default function BatchDetails({ onDismiss }) {
         />
       )}
       {lockedItems.length > 0 && (
-        <Button
-          label="Unlock Pro"
-          variant="secondary"
-          onPress={() => navigation.navigate("Unlock")}
-        />
+        <>
+          <Button
+            label="Save skipped at Social size"
+            variant="secondary"
+            onPress={saveLockedItemsAsSocial}
+          />
+          <Button
+            label="Unlock Pro"
+            variant="link"
+            onPress={() => navigation.navigate("Unlock")}
+          />
+        </>
       )}
     </>
   );
@@ -59,11 +71,6 @@ export default function BatchDetails({ onDismiss }) {
       )}
       <ReasonList title="Failed" items={failed} />
       <ReasonList title="Skipped" items={skipped} />
-      {lockedItems.length > 0 && (
-        <AppText variant="caption" tone="textMuted">
-          To save these for free, choose Social optimized and come back here.
-        </AppText>
-      )}
       <ReasonList title="Saved with a warning" items={saved} />
     </Sheet>
   );

@@ -36,7 +36,10 @@ export default function HomeScreen() {
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <ScrollView
           tabIndex={0}
-          style={styles.scroller}
+          style={[
+            styles.scroller,
+            hasRecentEdits && !isLandscape && styles.dividedScroller,
+          ]}
           contentContainerStyle={styles.content}
         >
           <DraftOffers />

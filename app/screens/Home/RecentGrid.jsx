@@ -12,7 +12,7 @@ const MIN_TILE_WIDTH = 160;
 
 export default function RecentGrid() {
   const entries = useAppStore("recents", (state) => state.entries);
-  const { openEntry, confirmRemoveEntry, confirmClearEntries } =
+  const { openingId, openEntry, confirmRemoveEntry, confirmClearEntries } =
     useRecentActions();
   const [size, onLayout] = useLayoutSize();
   const gridWidth = size?.width ?? 0;
@@ -50,6 +50,7 @@ export default function RecentGrid() {
               key={entry.id}
               entry={entry}
               width={tileWidth}
+              isOpening={entry.id === openingId}
               onOpen={() => openEntry(entry)}
               onRemove={() => confirmRemoveEntry(entry)}
             />

@@ -1,8 +1,9 @@
 import { compact } from "es-toolkit";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import AppText from "../../components/AppText";
 import Icon from "../../components/Icon";
 import Touchable from "../../components/Touchable";
+import { colors } from "../../theme";
 import { createActionProps } from "../../utils/accessibleActions";
 import { getPresetName } from "../../utils/presets";
 import { formatEditDate } from "./formatEditDate";
@@ -16,7 +17,13 @@ function describeOutputs({ extraSizes, slideCount }) {
   return slideCount > 1 ? `${slideCount} slides` : null;
 }
 
-export default function RecentTile({ entry, width, onOpen, onRemove }) {
+export default function RecentTile({
+  entry,
+  width,
+  isOpening,
+  onOpen,
+  onRemove,
+}) {
   const { session, isSourceAvailable } = entry;
   const presetName = getPresetName(session.presetId);
   const details = compact([
@@ -33,6 +40,7 @@ export default function RecentTile({ entry, width, onOpen, onRemove }) {
         !isSourceAvailable && UNAVAILABLE_TEXT,
       ]).join(", ")}
       onPress={isSourceAvailable ? onOpen : onRemove}
+      aria-busy={isOpening}
       onLongPress={onRemove}
       style={{ width }}
       {...createActionProps([
@@ -47,8 +55,11 @@ export default function RecentTile({ entry, width, onOpen, onRemove }) {
       <View aria-hidden style={[styles.mat, { height: width }]}>
         <StoredThumbnail
           uri={entry.thumbnailUri}
-          isDimmed={!isSourceAvailable}
+          isDimmed={isOpening || !isSourceAvailable}
         />
+        {isOpening && (
+          <ActivityIndicator color={colors.text} style={styles.notice} />
+        )}
         {!isSourceAvailable && (
           <View style={styles.notice}>
             <Icon name="alert-circle-outline" />
