@@ -11,6 +11,7 @@ import { planReduction } from "./planReduction";
 const MIN_LOW_PASS_REDUCTION = 1.2;
 const LOW_PASS_SHARPNESS_SLOPE = 0.85;
 const SAMPLING_SHARPNESS = 0.6;
+const RESTORING_SHARPNESS = 0.9;
 
 const LOW_PASS_ORIGIN = { x: -0.5, y: -0.5 };
 
@@ -60,6 +61,13 @@ function lowPassImage(Skia, image, reduction) {
   return sampleShader(Skia, shader, { ...LOW_PASS_ORIGIN, ...size }, size);
 }
 
+/** A slight reduction is usually what remains after averaging, which has softened the image. */
+function getSamplingSharpness(reduction) {
+  "worklet";
+  const isSlight = reduction > 1 && reduction < MIN_LOW_PASS_REDUCTION;
+  return isSlight ? RESTORING_SHARPNESS : SAMPLING_SHARPNESS;
+}
+
 /**
  * Job: returns `rect` of `image` at `size`, reading no pixel outside `bounds`. Adjacent rects join without a seam.
  * Several runtimes read `image` at once, and calling its methods from two is a data race, so it is only drawn.
@@ -82,7 +90,7 @@ export function resampleRegion(Skia, { image, rect, bounds, size }) {
     }
     if (isPixelCopy(filteredRect, size))
       return copyRect(Skia, filtered, filteredRect);
-    const shader = createCubicShader(filtered, SAMPLING_SHARPNESS);
+    const shader = createCubicShader(filtered, getSamplingSharpness(reduction));
     return sampleShader(Skia, shader, filteredRect, size);
   });
 }

@@ -5,6 +5,7 @@ import {
 import { planReduction } from "../../../app/imaging/decode/planReduction";
 import {
   isPixelCopy,
+  roundRectOutward,
   scaleRect,
   transformRect,
 } from "../../../app/imaging/rects";
@@ -85,7 +86,7 @@ export async function readFrameRegion({ frame, photo, region }) {
     scaleRect(transformRect(rect, toStored), scale, scale);
   const storedRegion = {
     rect: toFrameRect(region.rect),
-    bounds: toFrameRect(region.bounds),
+    bounds: roundRectOutward(toFrameRect(region.bounds)),
     size: orientSize(region.size, orientation),
   };
   const words = await readStoredPixels(

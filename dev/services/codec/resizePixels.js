@@ -2,7 +2,7 @@
 // Pixels are 32-bit words, and two channels at a time are summed in the two halves of one integer.
 const FILTER_RADIUS = 2;
 // Sharper than Catmull-Rom's -0.5, to make up for the averaging in a reduced JPEG decode.
-const CUBIC_A = -0.85;
+const CUBIC_A = -1;
 
 const ALTERNATE_CHANNELS_MASK = 0x00ff00ff;
 // Seven bits of weight leave nine for a channel in each half: room for an overshoot of 128 either way.
