@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Dial from "../../../components/Dial";
 import PaddingPanel from "../../../components/panels/PaddingPanel";
+import PresetStrip from "../../../components/PresetStrip";
 import { DIALS } from "../../../utils/dialCatalog";
 import {
   selectCustomRatio,
@@ -10,7 +11,8 @@ import {
 } from "../../../utils/sessionEdits";
 import CarouselStepper from "./CarouselStepper";
 import CustomRatioPrompt from "./CustomRatioPrompt";
-import PresetStrip from "./PresetStrip";
+
+const BASIC_IDS = ["original", "free", "custom"];
 
 export default function PresetPanel({ edit }) {
   const { session, picture, commitSession } = edit;
@@ -28,7 +30,11 @@ export default function PresetPanel({ edit }) {
 
   return (
     <View>
-      <PresetStrip presetId={session.presetId} onSelect={choosePreset} />
+      <PresetStrip
+        basicIds={BASIC_IDS}
+        presetId={session.presetId}
+        onSelect={choosePreset}
+      />
       <PaddingPanel edit={edit} />
       <Dial dial={DIALS.straighten} edit={edit} />
       <CarouselStepper

@@ -1,13 +1,12 @@
 import { useRef, useState } from "react";
 import { ScrollView } from "react-native";
-import AppText from "../../../components/AppText";
-import ChipRow from "../../../components/ChipRow";
-import Choice from "../../../components/Choice";
-import PresetList from "../../../components/PresetList";
-import { findPreset, PRESET_GROUPS } from "../../../utils/presets";
+import AppText from "./AppText";
+import ChipRow from "./ChipRow";
+import Choice from "./Choice";
+import PresetList from "./PresetList";
+import { findPreset, PRESET_GROUPS } from "../utils/presets";
 import styles from "./PresetStrip.styles";
 
-const BASIC_IDS = ["original", "free", "custom"];
 const BASIC_GROUP = "Basic";
 const GROUP_NAMES = [
   BASIC_GROUP,
@@ -17,7 +16,7 @@ const GROUP_NAMES = [
 const GROUP_LEAD_DISTANCE = 120;
 
 /** Every preset on one scrolling line, under an index of platforms that jumps along it. */
-export default function PresetStrip({ presetId, onSelect }) {
+export default function PresetStrip({ presetId, basicIds, onSelect }) {
   const scrollerRef = useRef(null);
   const groupOffsets = useRef({ [BASIC_GROUP]: 0 });
   const [currentGroup, setCurrentGroup] = useState(
@@ -81,7 +80,7 @@ export default function PresetStrip({ presetId, onSelect }) {
       >
         <PresetList
           isHorizontal
-          basicIds={BASIC_IDS}
+          basicIds={basicIds}
           selectedIds={[presetId]}
           onSelect={onSelect}
           onGroupLayout={recordGroupOffset}

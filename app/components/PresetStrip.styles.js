@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../../theme";
+import { spacing } from "../theme";
 
 export default StyleSheet.create({
   fullBleed: { marginHorizontal: -spacing.lg },
