@@ -7,8 +7,13 @@ import styles from "./SizeTile.styles";
 
 export default function SizeTile({ picture, session, onPress }) {
   const name = getPresetName(session.presetId);
+  const size = formatOutputSize(session);
   return (
-    <Touchable label={`Adjust ${name}`} onPress={onPress} style={styles.tile}>
+    <Touchable
+      label={`Adjust ${name} ${size}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <PictureThumbnail
         picture={picture}
         session={session}
@@ -19,7 +24,7 @@ export default function SizeTile({ picture, session, onPress }) {
         {name}
       </AppText>
       <AppText variant="micro" tone="textMuted">
-        {formatOutputSize(session)}
+        {size}
       </AppText>
     </Touchable>
   );
