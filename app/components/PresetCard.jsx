@@ -9,6 +9,7 @@ import styles from "./PresetCard.styles";
 const GLYPH_BOUNDS = { x: 1, y: 1, width: 40, height: 26 };
 
 export default function PresetCard({
+  platform,
   name,
   detail,
   aspectRatio,
@@ -29,7 +30,11 @@ export default function PresetCard({
       style={[styles.card, isSelected && styles.selectedCard, style]}
       {...props}
     >
-      <Svg width={GLYPH_BOUNDS.width + 2} height={GLYPH_BOUNDS.height + 2}>
+      <Svg
+        style={styles.glyph}
+        width={GLYPH_BOUNDS.width + 2}
+        height={GLYPH_BOUNDS.height + 2}
+      >
         <Rect
           {...glyph}
           rx={isRound ? glyph.width / 2 : 3}
@@ -39,6 +44,11 @@ export default function PresetCard({
           strokeDasharray={isDashed ? "4 3" : undefined}
         />
       </Svg>
+      {platform && (
+        <AppText variant="micro" tone="textMuted">
+          {platform}
+        </AppText>
+      )}
       <AppText variant="micro" tone={tone} style={styles.name}>
         {name}
       </AppText>

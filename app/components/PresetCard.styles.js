@@ -5,6 +5,7 @@ export default StyleSheet.create({
   card: {
     minWidth: 88,
     alignItems: "center",
+    justifyContent: "center",
     padding: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
@@ -15,7 +16,8 @@ export default StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },
-  name: { marginTop: 6, fontSize: 12, textAlign: "center" },
+  glyph: { marginBottom: spacing.xs },
+  name: { fontSize: 12, textAlign: "center" },
   detail: { fontVariant: ["tabular-nums"], textAlign: "center" },
   badge: { position: "absolute", top: 5, right: 6 },
 });

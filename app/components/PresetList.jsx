@@ -11,27 +11,87 @@ import PresetCard from "./PresetCard";
 import styles from "./PresetList.styles";
 import Section from "./Section";
 
+export const BASIC_GROUP = "Basic";
+
 const BASIC_CARDS = {
   original: { detail: "As taken", aspectRatio: 4 / 3 },
   free: { detail: "Any shape", aspectRatio: 4 / 3, isDashed: true },
   custom: { detail: "Your ratio", aspectRatio: 2 },
 };
 
+function describeBasicCard(id) {
+  return {
+    id,
+    label: getPresetName(id),
+    name: getPresetName(id),
+    ...BASIC_CARDS[id],
+  };
+}
+
+function describePresetCard(preset) {
+  return {
+    id: preset.id,
+    requiresPro: preset.pro,
+    label: getPresetLabel(preset),
+    platform: preset.platform,
+    name: `${preset.name} ${formatRatio(preset)}`,
+    detail: formatSize({
+      width: preset.targetWidth,
+      height: preset.targetHeight,
+    }),
+    aspectRatio: preset.ratioW / preset.ratioH,
+    isRound: preset.kind === "avatar",
+  };
+}
+
 /**
- * Every preset, grouped by platform: as a wrapping grid, or on one line for a horizontal scroller.
+ * Every preset, grouped by platform: as a grid under headings, or on one line for a horizontal scroller.
  * `role` is "radio" or "checkbox". `basicIds` chooses which of Original, Free and Custom come first.
  */
 export default function PresetList({
   selectedIds,
   onSelect,
   role = "radio",
-  basicIds = ["original"],
+  basicIds = [],
   isHorizontal = false,
   onGroupLayout,
 }) {
   const getGateProps = useProGate();
-  const cardsStyle = [styles.cards, !isHorizontal && styles.wrappedCards];
-  const cardStyle = !isHorizontal && styles.gridCard;
+
+  function renderCard({ id, requiresPro = false, platform, ...card }) {
+    const isSelected = selectedIds.includes(id);
+    return (
+      <PresetCard
+        key={id}
+        role={role}
+        platform={isHorizontal ? platform : null}
+        isSelected={isSelected}
+        style={!isHorizontal && styles.gridCard}
+        {...card}
+        {...getGateProps(requiresPro && !isSelected, () => onSelect(id))}
+      />
+    );
+  }
+
+  function renderGroup(name, cards) {
+    return isHorizontal ? (
+      <View
+        key={name}
+        role="group"
+        aria-label={name}
+        style={styles.cards}
+        onLayout={(event) => onGroupLayout(name, event.nativeEvent.layout)}
+      >
+        {cards.map(renderCard)}
+      </View>
+    ) : (
+      <Section key={name} title={name}>
+        <View style={[styles.cards, styles.wrappedCards]}>
+          {cards.map(renderCard)}
+        </View>
+      </Section>
+    );
+  }
 
   return (
     <View
@@ -39,58 +99,11 @@ export default function PresetList({
       aria-label="Sizes"
       style={[styles.list, isHorizontal && styles.horizontalList]}
     >
-      {basicIds.length > 0 && (
-        <Section title="Any platform">
-          <View style={cardsStyle}>
-            {basicIds.map((id) => (
-              <PresetCard
-                key={id}
-                role={role}
-                label={getPresetName(id)}
-                name={getPresetName(id)}
-                isSelected={selectedIds.includes(id)}
-                onPress={() => onSelect(id)}
-                style={cardStyle}
-                {...BASIC_CARDS[id]}
-              />
-            ))}
-          </View>
-        </Section>
+      {basicIds.length > 0 &&
+        renderGroup(BASIC_GROUP, basicIds.map(describeBasicCard))}
+      {PRESET_GROUPS.map(({ platform, presets }) =>
+        renderGroup(platform, presets.map(describePresetCard)),
       )}
-      {PRESET_GROUPS.map(({ platform, presets }) => (
-        <Section
-          key={platform}
-          title={platform}
-          onLayout={(event) =>
-            onGroupLayout?.(platform, event.nativeEvent.layout)
-          }
-        >
-          <View style={cardsStyle}>
-            {presets.map((preset) => {
-              const isSelected = selectedIds.includes(preset.id);
-              return (
-                <PresetCard
-                  key={preset.id}
-                  role={role}
-                  label={getPresetLabel(preset)}
-                  name={`${preset.name} ${formatRatio(preset)}`}
-                  detail={formatSize({
-                    width: preset.targetWidth,
-                    height: preset.targetHeight,
-                  })}
-                  aspectRatio={preset.ratioW / preset.ratioH}
-                  isRound={preset.kind === "avatar"}
-                  isSelected={isSelected}
-                  style={cardStyle}
-                  {...getGateProps(preset.pro && !isSelected, () =>
-                    onSelect(preset.id),
-                  )}
-                />
-              );
-            })}
-          </View>
-        </Section>
-      ))}
     </View>
   );
 }

@@ -3,11 +3,10 @@ import { ScrollView } from "react-native";
 import AppText from "./AppText";
 import ChipRow from "./ChipRow";
 import Choice from "./Choice";
-import PresetList from "./PresetList";
+import PresetList, { BASIC_GROUP } from "./PresetList";
 import { findPreset, PRESET_GROUPS } from "../utils/presets";
 import styles from "./PresetStrip.styles";
 
-const BASIC_GROUP = "Basic";
 const GROUP_NAMES = [
   BASIC_GROUP,
   ...PRESET_GROUPS.map((group) => group.platform),
@@ -18,7 +17,7 @@ const GROUP_LEAD_DISTANCE = 120;
 /** Every preset on one scrolling line, under an index of platforms that jumps along it. */
 export default function PresetStrip({ presetId, basicIds, onSelect }) {
   const scrollerRef = useRef(null);
-  const groupOffsets = useRef({ [BASIC_GROUP]: 0 });
+  const groupOffsets = useRef({});
   const [currentGroup, setCurrentGroup] = useState(
     findPreset(presetId)?.platform ?? BASIC_GROUP,
   );

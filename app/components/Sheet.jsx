@@ -17,6 +17,7 @@ export default function Sheet({
   onDismiss,
   footer,
   isScrollable = true,
+  scrollViewRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -68,6 +69,7 @@ export default function Sheet({
           </View>
           {isScrollable ? (
             <ScrollView
+              ref={scrollViewRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}

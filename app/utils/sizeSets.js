@@ -50,7 +50,12 @@ export function updateSize(session, sizeSession) {
   return { ...session, extraSizes, padColor };
 }
 
+/** Adds or removes a size. Removing the main size promotes the first extra one. */
 export function toggleExtraSize(session, presetId, saliencyMap) {
+  const [firstExtraSize, ...extraSizes] = session.extraSizes;
+  if (presetId === session.presetId && firstExtraSize) {
+    return { ...getSizeSession(session, firstExtraSize), extraSizes };
+  }
   if (listPresetIds(session).includes(presetId)) {
     return {
       ...session,

@@ -45,6 +45,12 @@ test("choosing an extra size as the main preset does not save it twice", () => {
   ]);
 });
 
+test("removing the main size promotes the first extra one", () => {
+  expect(listPresetIds(toggleExtraSize(sizeSet, "instagram-square"))).toEqual([
+    "instagram-portrait",
+  ]);
+});
+
 test("a repeated set replaces the Original frame of an untouched photo", () => {
   expect(
     listPresetIds(applySizeSet(untouched, ["x-post", "pinterest-pin"])),

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import Button from "../../../components/Button";
 import CropSheet from "../../../components/CropSheet";
 import Sheet from "../../../components/Sheet";
@@ -17,6 +17,7 @@ export default function ExportSheet({ edit, onSave, onDismiss }) {
     (state) => state.saveProgress !== null,
   );
   const [adjustedOutput, setAdjustedOutput] = useState(null);
+  const scrollViewRef = useRef(null);
 
   function finishAdjusting(output) {
     commitSession(updateSize(session, output));
@@ -33,9 +34,18 @@ export default function ExportSheet({ edit, onSave, onDismiss }) {
 
   return (
     <>
-      <Sheet title="Export" onDismiss={onDismiss} footer={footer}>
+      <Sheet
+        title="Export"
+        onDismiss={onDismiss}
+        footer={footer}
+        scrollViewRef={scrollViewRef}
+      >
         <ExportOptions session={session} onChange={commitSession} />
-        <SizeSet edit={edit} onAdjust={setAdjustedOutput} />
+        <SizeSet
+          edit={edit}
+          onAdjust={setAdjustedOutput}
+          onListOpen={(y) => scrollViewRef.current.scrollTo({ y })}
+        />
       </Sheet>
       {adjustedOutput && (
         <CropSheet

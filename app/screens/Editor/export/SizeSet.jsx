@@ -1,5 +1,5 @@
 import { difference } from "es-toolkit";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import Chip from "../../../components/Chip";
 import ChipRow from "../../../components/ChipRow";
@@ -16,12 +16,14 @@ import {
 import styles from "./SizeSet.styles";
 import SizeTile from "./SizeTile";
 
-/** The sizes that one save writes, and the checklist that adds to them. */
+/** The sizes that one save writes, and the checklist that adds to them. `onListOpen` gets the offset to scroll to. */
 export default function SizeSet({
   edit: { picture, session, commitSession },
   onAdjust,
+  onListOpen,
 }) {
   const [isListOpen, setIsListOpen] = useState(false);
+  const sectionY = useRef(0);
   const lastPresetIds = useAppStore(
     "preferences",
     (state) => state.lastSizeSet,
@@ -30,7 +32,12 @@ export default function SizeSet({
   const canRepeat = difference(lastPresetIds, presetIds).some(findPreset);
 
   return (
-    <Section title="Sizes">
+    <Section
+      title="Sizes"
+      onLayout={(event) => {
+        sectionY.current = event.nativeEvent.layout.y;
+      }}
+    >
       <ChipRow role="group" label="Sizes to save">
         {listOutputSessions(session).map((output) => (
           <SizeTile
@@ -64,16 +71,17 @@ export default function SizeSet({
         )}
       </View>
       {isListOpen && (
-        <PresetList
-          role="checkbox"
-          basicIds={[]}
-          selectedIds={presetIds}
-          onSelect={(presetId) =>
-            commitSession(
-              toggleExtraSize(session, presetId, picture.saliencyMap),
-            )
-          }
-        />
+        <View onLayout={() => onListOpen(sectionY.current)}>
+          <PresetList
+            role="checkbox"
+            selectedIds={presetIds}
+            onSelect={(presetId) =>
+              commitSession(
+                toggleExtraSize(session, presetId, picture.saliencyMap),
+              )
+            }
+          />
+        </View>
       )}
     </Section>
   );
