@@ -4,14 +4,13 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import DropTarget from "../../components/DropTarget";
 import Screen from "../../components/Screen";
 import { useAppStore, useStores } from "../../context/AppContext";
+import useIsTablet from "../../hooks/useIsTablet";
 import DraftOffers from "./DraftOffers";
 import EmptyRecents from "./EmptyRecents";
 import HomeActions from "./HomeActions";
 import HomeHeader from "./HomeHeader";
 import styles from "./HomeScreen.styles";
 import RecentGrid from "./RecentGrid";
-
-const MIN_TABLET_SIDE = 700;
 
 export default function HomeScreen() {
   const { draft, recents } = useStores();
@@ -21,7 +20,7 @@ export default function HomeScreen() {
   );
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isTablet = useIsTablet();
 
   useFocusEffect(
     useCallback(() => {
