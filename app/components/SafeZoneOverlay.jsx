@@ -26,11 +26,7 @@ export default function SafeZoneOverlay({ presetId, width, height }) {
   );
 
   return (
-    <View
-      role="img"
-      aria-label="Safe zone guides"
-      style={[styles.overlay, { width, height }]}
-    >
+    <View aria-hidden style={[styles.overlay, { width, height }]}>
       <Svg width={width} height={height}>
         <G fill={colors.background} opacity={SHADE_OPACITY}>
           <Path

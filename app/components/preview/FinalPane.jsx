@@ -12,7 +12,7 @@ import OutputPicture from "./OutputPicture";
 import PreviewPane from "./PreviewPane";
 
 /** Each size as it will be saved; a carousel as its whole strip. Other props go to PreviewPane. */
-export default function FinalPane({ edit, ...paneProps }) {
+export default function FinalPane({ edit, isWide, ...paneProps }) {
   const [selectedPresetId, setSelectedPresetId] = useState(null);
   const sessions = listOutputSessions(edit.session);
   const session =
@@ -52,6 +52,8 @@ export default function FinalPane({ edit, ...paneProps }) {
   return (
     <PreviewPane
       {...paneProps}
+      // A landscape picture needs the width that a side column would take.
+      isWide={isWide && getCanvasRatio(edit.session) <= 1}
       chipsLabel="Size"
       chips={sessions.map(({ presetId }) => (
         <Chip

@@ -66,6 +66,7 @@ export default function Mockup({
             edit={edit}
             session={avatarSession}
             label="Your avatar"
+            visibleRect={{ x: 0, y: 0, w: 1 / avatarSession.slideCount, h: 1 }}
             width={avatarBox.width}
             height={avatarBox.height}
           />

@@ -18,7 +18,7 @@ export default StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
   centeredText: { textAlign: "center" },
@@ -39,5 +39,5 @@ export default StyleSheet.create({
     paddingRight: spacing.md,
   },
   wrappedChips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  sideCaption: { gap: spacing.xs },
+  sideCaption: { minHeight: 80, gap: spacing.xs },
 });

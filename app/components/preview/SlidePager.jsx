@@ -21,6 +21,8 @@ export default function SlidePager({
   }
 
   function handleScroll({ nativeEvent }) {
+    // A scroll view that a resize replaced can still report once, with no width and no offset.
+    if (nativeEvent.layoutMeasurement.width === 0) return;
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
     onSlideChange(clamp(nearestIndex, 0, slideCount - 1));
   }

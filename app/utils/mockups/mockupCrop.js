@@ -1,3 +1,4 @@
+import { round } from "es-toolkit";
 import { getSafeArea } from "../safeZones";
 import { denormalizeRect, intersectRects, normalizeRect } from "./rects";
 
@@ -15,12 +16,17 @@ export function getStripRect(rect, slideIndex, slideCount) {
   };
 }
 
+// Rounds twice, so that floating-point error cannot turn 12.5% into 12 in one mockup and 13 in another.
+function roundToPercent(fraction) {
+  return Math.round(round(fraction * 100, 6));
+}
+
 /** The whole percentage of the picture that lies beyond each edge of a normalized rect. */
 function getMarginPercents({ x, y, h }) {
   return {
-    side: Math.round(x * 100),
-    top: Math.round(y * 100),
-    bottom: Math.round((1 - y - h) * 100),
+    side: roundToPercent(x),
+    top: roundToPercent(y),
+    bottom: roundToPercent(1 - y - h),
   };
 }
 
@@ -41,7 +47,7 @@ function describeCrop(layout) {
   if (top > 0) losses.push(`${top}% top and bottom`);
   else if (bottom > 0) losses.push(`the bottom ${bottom}%`);
 
-  if (losses.length > 0) return `Loses ${losses.join(" and ")}.`;
+  if (losses.length > 0) return `Loses ${losses.join(", ")}.`;
   return isLetterboxed(layout)
     ? "Shown whole, between bars."
     : "Nothing is cut off.";
@@ -55,16 +61,17 @@ function describeControls({ presetId }, { mediaRect, pictureRect }) {
   const bands = [];
   if (top > 0) bands.push(`top ${top}%`);
   if (bottom > 0) bands.push(`bottom ${bottom}%`);
-  return bands.length > 0
-    ? `Buttons can cover the ${bands.join(" and ")}.`
-    : null;
+  return bands.length > 0 ? `Buttons can cover the ${bands.join(", ")}.` : null;
 }
 
 function describeOverlay(mockup, layout) {
   switch (mockup.template) {
     case "story":
-    case "reel":
       return describeControls(mockup, layout);
+    case "reel":
+      return (
+        describeControls(mockup, layout) ?? "Buttons can cover the right edge."
+      );
     case "header":
       return "The avatar covers the bottom left.";
     case "watch":

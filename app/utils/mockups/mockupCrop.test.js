@@ -58,9 +58,10 @@ describe("describeMockupLoss", () => {
     ["instagram-grid", 4 / 5, "Loses 3% each side."],
     ["instagram-grid", 3 / 4, "Nothing is cut off."],
     ["instagram-feed", 1080 / 566, "Nothing is cut off."],
-    ["instagram-feed", 1 / 2, "Loses 17% top and bottom."],
+    ["instagram-feed", 9 / 16, "Loses 13% top and bottom."],
+    ["x-feed", 9 / 16, "Loses 13% top and bottom."],
     ["pinterest-masonry", 9 / 16, "Loses the bottom 16%."],
-    ["youtube-channel", 16 / 9, "Loses 20% each side and 35% top and bottom."],
+    ["youtube-channel", 16 / 9, "Loses 20% each side, 35% top and bottom."],
     [
       "bluesky-header",
       3,
@@ -69,12 +70,17 @@ describe("describeMockupLoss", () => {
     [
       "reels",
       9 / 16,
-      "Nothing is cut off.\nButtons can cover the top 14% and bottom 35%.",
+      "Nothing is cut off.\nButtons can cover the top 14%, bottom 35%.",
     ],
     [
       "reels",
       1,
       "Shown whole, between bars.\nButtons can cover the bottom 23%.",
+    ],
+    [
+      "tiktok",
+      3,
+      "Shown whole, between bars.\nButtons can cover the right edge.",
     ],
     ["stories", 1, "Shown whole, between bars."],
     [

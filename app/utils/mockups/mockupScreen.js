@@ -1,5 +1,6 @@
 // Mockups are laid out in the points of a phone screen and scaled as a whole.
 export const SCREEN_WIDTH = 390;
+const MIN_SCREEN_HEIGHT = 480;
 export const MAX_SCREEN_HEIGHT = 790;
 export const STATUS_BAR_HEIGHT = 38;
 export const TAB_BAR_HEIGHT = 58;
@@ -13,7 +14,10 @@ export const CONTENT_TOP = STATUS_BAR_HEIGHT + 44;
  * Returns the scale and the unscaled screen height.
  */
 export function fitMockupScreen(layout, availableSize) {
-  const minHeight = layout.contentBottom + TAB_BAR_HEIGHT;
+  const minHeight = Math.max(
+    layout.contentBottom + TAB_BAR_HEIGHT,
+    MIN_SCREEN_HEIGHT,
+  );
   const maxHeight = Math.max(minHeight, MAX_SCREEN_HEIGHT);
   const scale = Math.min(
     1,
