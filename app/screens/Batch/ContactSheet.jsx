@@ -44,7 +44,12 @@ export default function ContactSheet() {
   const columnCount = getColumnCount(grid);
 
   return (
-    <View onLayout={onLayout} style={styles.sheet}>
+    <View
+      role="group"
+      aria-label="Contact sheet"
+      onLayout={onLayout}
+      style={styles.sheet}
+    >
       {presetIds.length > 1 && (
         <ChipRow role="tablist" label="Size on show" contentStyle={styles.tabs}>
           {presetIds.map((presetId) => (
