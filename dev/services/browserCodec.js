@@ -1,4 +1,5 @@
 import { transfer } from "comlink";
+import { noop } from "es-toolkit";
 
 import { AppError, ErrorCode } from "../../app/utils/errors";
 import { createWorkerClient } from "./workerClient";
@@ -31,9 +32,10 @@ export function createBrowserCodec(files, runner) {
 
   return {
     async decode(photo, request) {
+      const { buffer } = await files.readBytes(photo.path);
       const frame = await callWorker(
         "decode",
-        await files.getUri(photo.path),
+        transfer(buffer, [buffer]),
         photo,
         request,
       );
@@ -57,7 +59,8 @@ export function createBrowserCodec(files, runner) {
             position,
           ),
         encode: (options) => callWorker("encode", encoderId, options),
-        close: () => callWorker("closeEncoder", encoderId),
+        // This fails only if the worker dies, which frees the encoder too.
+        close: () => callWorker("closeEncoder", encoderId).catch(noop),
       };
     },
   };

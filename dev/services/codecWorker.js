@@ -7,13 +7,8 @@ import { exposeWorker } from "./exposeWorker";
 const encodersById = new Map();
 
 exposeWorker({
-  async decode(uri, photo, request) {
-    const response = await fetch(uri);
-    const frame = await decodeFrame(
-      await response.arrayBuffer(),
-      photo,
-      request,
-    );
+  async decode(buffer, photo, request) {
+    const frame = await decodeFrame(buffer, photo, request);
     return transfer(frame, [frame.videoFrame]);
   },
 

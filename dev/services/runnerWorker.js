@@ -14,6 +14,7 @@ import { withResources } from "../../app/imaging/render/resourceScope";
 import { AlphaType } from "../../app/imaging/render/skiaEnums";
 import { JOBS } from "../../app/imaging/runner/jobs";
 import { readFrameRegion } from "./codec/readFrameRegion";
+import { releaseRaster } from "./codec/releaseRaster";
 import { exposeWorker } from "./exposeWorker";
 import { createPremultipliedSurface } from "./premultipliedSurface";
 
@@ -51,6 +52,7 @@ function takeRaster(image) {
 
 function runSkiaJob(Skia, jobName, input) {
   const image = input.image && createImageFromRaster(Skia, input.image);
+  if (image) releaseRaster(input.image);
   const result = JOBS[jobName](Skia, { ...input, image });
   const isSkImage = Boolean(result?.readPixels);
   return isSkImage ? takeRaster(result) : result;

@@ -39,11 +39,13 @@ export function planTranscode(photo, request) {
   const toleratesLoss =
     request.isDraft ||
     (!request.isLossless && request.reduction >= MIN_LOSS_HIDING_REDUCTION);
+  // A PNG cannot be CMYK, so writing one makes the system convert.
+  const needsPng = photo.hasAlpha || photo.needsDecoderConversion;
   return {
     longSide:
       divisor === 1
         ? null
         : Math.ceil(Math.max(photo.width, photo.height) / divisor),
-    format: toleratesLoss && !photo.hasAlpha ? "jpeg" : "png",
+    format: toleratesLoss && !needsPng ? "jpeg" : "png",
   };
 }

@@ -37,9 +37,9 @@ it.each([
     { longSide: null, format: "png" },
   ],
   [
-    "a CMYK JPEG",
+    "a CMYK JPEG as PNG",
     { ...JPEG_12_MP, needsDecoderConversion: true },
-    { reduction: 1 },
+    { reduction: 1, isDraft: true },
     { longSide: null, format: "png" },
   ],
   [

@@ -16,7 +16,7 @@ import {
 import { invertMatrix } from "../render/matrix";
 
 // The upper limit bounds each runtime's memory. Below the lower one, a job's setup costs more than it saves.
-const MAX_TILE_PIXELS = 2_000_000;
+const MAX_TILE_PIXELS = 1_200_000;
 const MIN_TILE_PIXELS = 200_000;
 const TILES_PER_RUNTIME = 2;
 // What the renderer's cubic filter reads beyond a straightened tile.

@@ -1,3 +1,5 @@
+import { releaseRaster } from "./releaseRaster";
+
 /** Collects unpremultiplied Rasters on a canvas and encodes it. */
 export function createCanvasEncoder({ width, height }) {
   const canvas = new OffscreenCanvas(width, height);
@@ -8,6 +10,7 @@ export function createCanvasEncoder({ width, height }) {
     writeTile(raster, { x, y }) {
       const data = new Uint8ClampedArray(raster.pixels.buffer);
       context.putImageData(new ImageData(data, raster.width), x, y);
+      releaseRaster(raster);
     },
 
     async encode({ format, quality }) {
