@@ -9,6 +9,7 @@ module.exports = {
   ios: { supportsTablet: ios.supportsTablet },
   web: {
     output: "single",
+    favicon: "../assets/icon.png",
     lang: "en-GB",
     themeColor: appConfig.backgroundColor,
   },
