@@ -1,6 +1,5 @@
-import sharp from "sharp";
-
 import { readImageInfo, readPixels } from "../../helpers/inspectImage";
+import { renderExpectedPixels } from "./renderExpectedPixels";
 
 const MAX_COLOR_DIFFERENCE = 3;
 const MAX_CMYK_COLOR_DIFFERENCE = 20;
@@ -30,31 +29,10 @@ function getExpectedSize(reference, { exportTier, presetId }) {
   };
 }
 
-function openPixels({ data, width, height }) {
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
-
-/** Both images at the smaller one's size. Nothing is enlarged, because sharp shifts a picture when it enlarges. */
-async function alignImages(saved, reference, cropRect) {
-  const region = {
-    left: Math.round(cropRect.x * reference.width),
-    top: Math.round(cropRect.y * reference.height),
-    width: Math.round(cropRect.w * reference.width),
-    height: Math.round(cropRect.h * reference.height),
-  };
-  const { width, height } = saved.width < region.width ? saved : region;
-  const images = [openPixels(saved), openPixels(reference).extract(region)];
-  const [actual, expected] = await Promise.all(
-    images.map((image) =>
-      image.resize(width, height, { fit: "fill" }).raw().toBuffer(),
-    ),
-  );
-  return { actual, expected, width, height };
-}
-
 /** Mean absolute RGB difference between the block averages of two RGBA images over a background. */
 function measureColorDifference(
-  { actual, expected, width, height },
+  { data: actual, width, height },
+  { data: expected },
   { backgroundLevel, blockSide },
 ) {
   const blockSums = new Int32Array(Math.ceil(width / blockSide) * 3);
@@ -96,8 +74,14 @@ export async function checkPixels(bytes, reference, session) {
     );
   }
 
+  const expected = await renderExpectedPixels(
+    reference,
+    session.cropRect,
+    actual,
+  );
   const colorDifference = measureColorDifference(
-    await alignImages(actual, reference, session.cropRect),
+    actual,
+    expected,
     COMPARISONS[session.format],
   );
   const limit = reference.isCmyk
