@@ -5,6 +5,7 @@ import DropTarget from "../../components/DropTarget";
 import Screen from "../../components/Screen";
 import { useStores } from "../../context/AppContext";
 import useEdit from "../../hooks/useEdit";
+import useIsTablet from "../../hooks/useIsTablet";
 import useKeyboardShortcuts from "../../hooks/useKeyboardShortcuts";
 import EditorHeader from "./EditorHeader";
 import styles from "./EditorWorkspace.styles";
@@ -14,14 +15,12 @@ import useSave from "./export/useSave";
 import PhoneLayout from "./PhoneLayout";
 import TabletLayout from "./TabletLayout";
 
-const MIN_TABLET_SIDE = 700;
-
 export default function EditorWorkspace(editProps) {
   const navigation = useNavigation();
   const { editor } = useStores();
   const edit = useEdit(editProps);
   const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isTablet = useIsTablet();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   function openExport() {

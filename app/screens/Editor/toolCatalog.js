@@ -1,12 +1,4 @@
-import BorderPanel from "../../components/panels/BorderPanel";
-import ColorPanel from "../../components/panels/ColorPanel";
-import MetadataPanel from "../../components/panels/MetadataPanel";
-import WatermarkPanel from "../../components/panels/WatermarkPanel";
-import {
-  isBorderActive,
-  isColorActive,
-  isWatermarkActive,
-} from "../../utils/session";
+import { STYLE_TOOLS } from "../../components/panels/styleTools";
 import PresetPanel from "./preset/PresetPanel";
 
 export const PANEL_TOOLS = [
@@ -16,30 +8,7 @@ export const PANEL_TOOLS = [
     Panel: PresetPanel,
     isActive: () => false,
   },
-  {
-    label: "Border",
-    icon: "square-outline",
-    Panel: BorderPanel,
-    isActive: (session) => isBorderActive(session.border),
-  },
-  {
-    label: "Watermark",
-    icon: "water-outline",
-    Panel: WatermarkPanel,
-    isActive: (session) => isWatermarkActive(session.watermark),
-  },
-  {
-    label: "Colour",
-    icon: "color-filter-outline",
-    Panel: ColorPanel,
-    isActive: (session) => isColorActive(session.color),
-  },
-  {
-    label: "Metadata",
-    icon: "information-circle-outline",
-    Panel: MetadataPanel,
-    isActive: (session) => session.metadataMode !== "keepCameraDate",
-  },
+  ...Object.values(STYLE_TOOLS),
 ];
 
 export const EXPORT_TOOL = {
