@@ -1,18 +1,16 @@
-import { PANEL_TOOLS } from "../Editor/toolCatalog";
+import { SHARED_TOOLS } from "../../components/panels/sharedTools";
 import BatchColorPanel from "./panels/BatchColorPanel";
 import BatchMetadataPanel from "./panels/BatchMetadataPanel";
 import BatchPresetPanel from "./panels/BatchPresetPanel";
 import BatchSizesPanel from "./panels/BatchSizesPanel";
 
-const [PRESET, BORDER, WATERMARK, COLOR, METADATA] = PANEL_TOOLS;
-
 /** The Editor's tools, with their own panel where a batch differs from a single photo. */
 export const BATCH_TOOLS = [
-  { ...PRESET, Panel: BatchPresetPanel },
-  BORDER,
-  WATERMARK,
-  { ...COLOR, Panel: BatchColorPanel },
-  { ...METADATA, Panel: BatchMetadataPanel },
+  { ...SHARED_TOOLS.preset, Panel: BatchPresetPanel },
+  SHARED_TOOLS.border,
+  SHARED_TOOLS.watermark,
+  { ...SHARED_TOOLS.color, Panel: BatchColorPanel },
+  { ...SHARED_TOOLS.metadata, Panel: BatchMetadataPanel },
   {
     label: "More sizes",
     shortLabel: "Sizes",

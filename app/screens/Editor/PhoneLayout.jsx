@@ -26,7 +26,7 @@ export default function PhoneLayout({ edit, isLandscape, onExport }) {
         aria-label="Tools"
         style={isLandscape ? styles.sideToolbar : styles.bottomToolbar}
       >
-        {PANEL_TOOLS.map((tool) => (
+        {Object.values(PANEL_TOOLS).map((tool) => (
           <ToolButton
             key={tool.label}
             tool={tool}

@@ -7,9 +7,9 @@ import CanvasArea from "./CanvasArea";
 import styles from "./TabletLayout.styles";
 import { PANEL_TOOLS } from "./toolCatalog";
 
-const [PRESET, BORDER, WATERMARK, COLOR, METADATA] = PANEL_TOOLS;
-const THREE_COLUMNS = [[PRESET, METADATA], [COLOR, BORDER], [WATERMARK]];
-const FOUR_COLUMNS = [[PRESET], [BORDER], [WATERMARK], [COLOR, METADATA]];
+const { preset, border, watermark, color, metadata } = PANEL_TOOLS;
+const THREE_COLUMNS = [[preset, metadata], [color, border], [watermark]];
+const FOUR_COLUMNS = [[preset], [border], [watermark], [color, metadata]];
 const MIN_FOUR_COLUMN_WIDTH = 1100;
 
 export default function TabletLayout({ edit }) {

@@ -1,15 +1,10 @@
-import { STYLE_TOOLS } from "../../components/panels/styleTools";
+import { SHARED_TOOLS } from "../../components/panels/sharedTools";
 import PresetPanel from "./preset/PresetPanel";
 
-export const PANEL_TOOLS = [
-  {
-    label: "Preset",
-    icon: "crop-outline",
-    Panel: PresetPanel,
-    isActive: () => false,
-  },
-  ...Object.values(STYLE_TOOLS),
-];
+export const PANEL_TOOLS = {
+  ...SHARED_TOOLS,
+  preset: { ...SHARED_TOOLS.preset, Panel: PresetPanel },
+};
 
 export const EXPORT_TOOL = {
   label: "Export mode",

@@ -8,8 +8,9 @@ import ColorPanel from "./ColorPanel";
 import MetadataPanel from "./MetadataPanel";
 import WatermarkPanel from "./WatermarkPanel";
 
-/** The tools that the Editor and Batch share. */
-export const STYLE_TOOLS = {
+/** The tools that the Editor and Batch share. Each screen supplies its own Preset panel. */
+export const SHARED_TOOLS = {
+  preset: { label: "Preset", icon: "crop-outline", isActive: () => false },
   border: {
     label: "Border",
     icon: "square-outline",
