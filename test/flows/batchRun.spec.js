@@ -103,6 +103,18 @@ test("Details retries the photos that failed on a full disk", async ({
   );
 });
 
+test("the result shows on a small phone whose panel was open at the start", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pickFiles(page, "Batch", [photo]);
+  await pressButton(page, "Border");
+
+  await startBatch(page, 1);
+
+  await expect(getResultLine(page)).toBeInViewport();
+});
+
 test.describe("while a batch runs", () => {
   test.beforeEach(async ({ page }) => {
     await pickFiles(page, "Batch", Array(LONG_BATCH_SIZE).fill(photo));

@@ -12,8 +12,8 @@ import BatchResult from "./BatchResult";
 import BatchSummary from "./BatchSummary";
 import useRunBatch from "./useRunBatch";
 
-/** The last run's result, then the tier, the format and Start batch. `isCompact` leaves only the last row. */
-export default function BatchFooter({ isCompact }) {
+/** The last run's result, then the tier, the format and Start batch. */
+export default function BatchFooter({ showsTiers }) {
   const navigation = useNavigation();
   const { items, settings, isEdited, updateSettings } = useAppStore("batch");
   const runBatch = useRunBatch();
@@ -34,14 +34,12 @@ export default function BatchFooter({ isCompact }) {
 
   return (
     <View style={styles.footer}>
-      {!isCompact && (
-        <>
-          {hasResult && <BatchResult />}
-          {!isFinished && <BatchSummary />}
-          <ChipRow label="Quality">
-            {renderChoices("exportTier", TIER_NAMES)}
-          </ChipRow>
-        </>
+      {hasResult && <BatchResult />}
+      {!isFinished && <BatchSummary />}
+      {showsTiers && (
+        <ChipRow label="Quality">
+          {renderChoices("exportTier", TIER_NAMES)}
+        </ChipRow>
       )}
       <View style={styles.actionRow}>
         <ChipRow label="Format">

@@ -35,9 +35,9 @@ export default function RecentTile({
     <Touchable
       label={compact([
         "Recent edit",
+        !isSourceAvailable && UNAVAILABLE_TEXT,
         presetName,
         ...details,
-        !isSourceAvailable && UNAVAILABLE_TEXT,
       ]).join(", ")}
       onPress={isSourceAvailable ? onOpen : onRemove}
       aria-busy={isOpening}

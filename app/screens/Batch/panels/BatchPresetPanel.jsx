@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import PaddingPanel from "../../../components/panels/PaddingPanel";
 import PresetList from "../../../components/PresetList";
 import PresetStrip from "../../../components/PresetStrip";
@@ -9,13 +9,14 @@ const BASIC_IDS = ["original"];
 
 export default function BatchPresetPanel({ edit }) {
   const { settings, updateSettings } = useAppStore("batch");
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isTallSidebar = useIsTablet() && width > height;
   const listProps = {
     basicIds: BASIC_IDS,
     onSelect: (presetId) => updateSettings({ presetId }),
   };
 
-  return isTablet ? (
+  return isTallSidebar ? (
     <>
       <PaddingPanel edit={edit} />
       <PresetList selectedIds={[settings.presetId]} {...listProps} />

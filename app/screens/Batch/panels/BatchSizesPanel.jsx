@@ -31,7 +31,6 @@ export default function BatchSizesPanel() {
       )}
       <PresetList
         role="checkbox"
-        basicIds={[]}
         selectedIds={presetIds}
         onSelect={(presetId) => selectSizes(xor(presetIds, [presetId]))}
       />

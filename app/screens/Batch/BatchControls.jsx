@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import BatchFooter from "./BatchFooter";
+import { BATCH_TOOLS } from "./batchToolCatalog";
+import BatchTools from "./BatchTools";
+import useKeyboardVisibility from "./useKeyboardVisibility";
+
+// On a shorter screen an open panel takes the room of the tier choice.
+const MIN_SPACIOUS_HEIGHT = 700;
+
+export default function BatchControls({ isSidebar }) {
+  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT;
+  const isKeyboardVisible = useKeyboardVisibility();
+  const [chosenTool, setChosenTool] = useState(null);
+  // A tablet's sidebar has room for a panel, so one is always open.
+  const openTool =
+    chosenTool ?? (isSidebar && isSpacious ? BATCH_TOOLS[0] : null);
+
+  return (
+    <>
+      <BatchTools
+        openTool={openTool}
+        onOpenTool={setChosenTool}
+        isSidebar={isSidebar}
+      />
+      {!isKeyboardVisible && (
+        <BatchFooter showsTiers={isSpacious || openTool === null} />
+      )}
+    </>
+  );
+}
