@@ -108,6 +108,15 @@ function checkAndroidProject(projectDirectory) {
       );
     });
 
+    it("keeps its activity when a hardware keyboard connects", () => {
+      const configChanges =
+        getMainActivityOrThrow(manifest).$["android:configChanges"].split("|");
+      assert.deepEqual(
+        difference(["keyboard", "keyboardHidden", "navigation"], configChanges),
+        [],
+      );
+    });
+
     it("has an adaptive icon with a monochrome layer", () => {
       const icon = fs.readFileSync(
         path.join(mainDirectory, "res/mipmap-anydpi-v26/ic_launcher.xml"),

@@ -54,6 +54,16 @@ function checkIosProject(projectDirectory) {
       for (const key of usageKeys) assert.match(info[key], /^Matboard /);
     });
 
+    it("adopts the scene life cycle, which the iOS 27 SDK requires at launch", () => {
+      const [sceneConfiguration] =
+        info.UIApplicationSceneManifest.UISceneConfigurations
+          .UIWindowSceneSessionRoleApplication;
+      assert.equal(
+        sceneConfiguration.UISceneDelegateClassName,
+        "EXExpoAppSceneDelegate",
+      );
+    });
+
     it("runs on iPad in every orientation and in split view", () => {
       assert.equal(info["UISupportedInterfaceOrientations~ipad"]?.length, 4);
       assert.equal(info.UIRequiresFullScreen, false);
