@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { Keyboard } from "react-native";
 import { useAppStore } from "../context/AppContext";
 import useAnnouncement from "../hooks/useAnnouncement";
 import Prompt from "./Prompt";
@@ -18,6 +20,11 @@ export default function NoticeHost() {
   const { toast, dialogs, dismissToast, answerDialog } = useAppStore("notices");
   const [dialog] = dialogs;
   useAnnouncement(dialog?.message ?? toast?.message);
+
+  // The dialog is centered in the whole window, where an open keyboard would cover its buttons.
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
 
   return (
     <>

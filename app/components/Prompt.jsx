@@ -1,10 +1,17 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import AppText from "./AppText";
 import Button from "./Button";
 import styles from "./Prompt.styles";
 
-/** A dialog, shown for as long as it is mounted. Each of `actions` holds the props of one Button. */
+const WIDTH_FRACTION = 0.88;
+const MAX_WIDTH = 380;
+
+/**
+ * A dialog, shown for as long as it is mounted. Each of `actions` holds the props of one Button.
+ * A text field among `children` takes `defaultValue`: the portal delivers `value` one render late,
+ * so a phone would revert each keystroke and move the cursor.
+ */
 export default function Prompt({
   title,
   message,
@@ -12,9 +19,15 @@ export default function Prompt({
   onDismiss,
   children,
 }) {
+  // Not `maxWidth`: on iOS, Paper's surface is two views, and only the inner one would get it.
+  const width = Math.min(
+    useWindowDimensions().width * WIDTH_FRACTION,
+    MAX_WIDTH,
+  );
+
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
         <ScrollView
           role="alertdialog"
           aria-label={title ?? message}

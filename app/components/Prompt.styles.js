@@ -4,8 +4,6 @@ import { colors, radii, spacing } from "../theme";
 export default StyleSheet.create({
   dialog: {
     alignSelf: "center",
-    width: "88%",
-    maxWidth: 380,
     marginHorizontal: 0,
     borderRadius: radii.lg,
     borderWidth: StyleSheet.hairlineWidth,

@@ -47,7 +47,7 @@ export default function StyleNamePrompt({
         autoFocus
         label="Style name"
         maxLength={MAX_STYLE_NAME_LENGTH}
-        value={text}
+        defaultValue={currentName}
         error={error}
         onChangeText={changeText}
         onSubmitEditing={submitName}

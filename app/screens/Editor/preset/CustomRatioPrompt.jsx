@@ -30,13 +30,13 @@ export default function CustomRatioPrompt({ ratio, onApply, onDismiss }) {
       <View style={styles.fields}>
         <TextField
           label="Width"
-          value={widthText}
+          defaultValue={String(ratio.ratioW)}
           onChangeText={setWidthText}
           {...FIELD_PROPS}
         />
         <TextField
           label="Height"
-          value={heightText}
+          defaultValue={String(ratio.ratioH)}
           onChangeText={setHeightText}
           {...FIELD_PROPS}
         />
