@@ -20,9 +20,9 @@ export default function BatchFooter({ showsTiers }) {
   const hasResult = countResults(items).pending === 0;
   const isFinished = hasResult && !isEdited;
 
-  function renderChoices(field, namesByValue) {
+  function renderChoices(field, namesByValue, itemStyle) {
     return Object.entries(namesByValue).map(([value, name]) => (
-      <View key={value} style={styles.growingItem}>
+      <View key={value} style={itemStyle}>
         <Chip
           label={name}
           isSelected={settings[field] === value}
@@ -38,13 +38,13 @@ export default function BatchFooter({ showsTiers }) {
       {!isFinished && <BatchSummary />}
       {showsTiers && (
         <ChipRow label="Quality">
-          {renderChoices("exportTier", TIER_NAMES)}
+          {renderChoices("exportTier", TIER_NAMES, styles.growingItem)}
         </ChipRow>
       )}
       <View style={styles.actionRow}>
-        <ChipRow label="Format">
+        <View role="radiogroup" aria-label="Format" style={styles.formats}>
           {renderChoices("format", FORMAT_NAMES)}
-        </ChipRow>
+        </View>
         {isFinished ? (
           <Button
             label="Done"

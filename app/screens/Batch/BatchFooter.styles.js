@@ -17,5 +17,6 @@ export default StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
+  formats: { flexDirection: "row", gap: 6 },
   growingItem: { flexGrow: 1 },
 });

@@ -6,6 +6,8 @@ export default function useKeyboardVisibility() {
 
   useEffect(() => {
     const subscriptions = [
+      // iOS shrinks the screen on this event. Android sends only the next one.
+      Keyboard.addListener("keyboardWillShow", () => setIsVisible(true)),
       Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
       Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
     ];
