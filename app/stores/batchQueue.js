@@ -1,4 +1,5 @@
 import { Mutex } from "es-toolkit";
+import { runExclusively } from "../utils/runExclusively";
 import { frameItem, loadItem, releaseItems } from "./batchItems";
 import { listBatchPaths } from "./fileRetention";
 
@@ -8,15 +9,6 @@ import { listBatchPaths } from "./fileRetention";
  */
 export function createBatchQueue({ services, imaging, stores }, set, get) {
   const mutex = new Mutex();
-
-  async function runExclusively(task) {
-    await mutex.acquire();
-    try {
-      await task();
-    } finally {
-      mutex.release();
-    }
-  }
 
   function findItem(id) {
     return get().items.find((item) => item.id === id);
@@ -33,13 +25,13 @@ export function createBatchQueue({ services, imaging, stores }, set, get) {
   /** Runs `task` on the current state of each item in turn, and omits those that were removed meanwhile. */
   async function processItems(items, task) {
     for (const { id } of items) {
-      await runExclusively(() => findItem(id) && task(findItem(id)));
+      await runExclusively(mutex, () => findItem(id) && task(findItem(id)));
     }
   }
 
   /** Frees the pictures and files of a batch, or of some `items`, that the store no longer holds. */
   function releaseBatch(batch) {
-    return runExclusively(async () => {
+    return runExclusively(mutex, async () => {
       await releaseItems({ services, imaging }, batch.items);
       await stores.deleteUnreferencedFiles(listBatchPaths(batch));
     });

@@ -52,7 +52,7 @@ export function createDraftStore({ services, imaging, stores }) {
         const { id, thumbnailPath } = draft;
         const source = { session: getCoverSession(draft), thumbnailPath };
         const { thumbnailUri } = await resolveThumbnail(
-          { services, imaging },
+          { services, imaging, stores },
           source,
         );
         set({
@@ -60,8 +60,6 @@ export function createDraftStore({ services, imaging, stores }) {
             entry.id === id ? { ...entry, thumbnailUri } : entry,
           ),
         });
-        // The draft may have been removed while its thumbnail was being drawn.
-        await stores.deleteUnreferencedFiles([thumbnailPath]);
       }
     },
 

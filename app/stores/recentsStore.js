@@ -22,6 +22,14 @@ export function createRecentsStore({ services, imaging, stores }) {
     schema: recentEditSchema,
   });
 
+  let thumbnailWrite = null;
+
+  // A thumbnail that fails here is drawn again by refreshRecentEdits.
+  async function writeThumbnail(request) {
+    await Promise.allSettled([imaging.writeThumbnail(request)]);
+    await stores.deleteUnreferencedFiles([request.path]);
+  }
+
   return createStore((set, get) => {
     // Matches by thumbnail path, so a result for an entry that was saved again meanwhile is dropped.
     function updateEntry({ thumbnailPath }, patch) {
@@ -32,6 +40,13 @@ export function createRecentsStore({ services, imaging, stores }) {
             : entry,
         ),
       });
+    }
+
+    async function refreshEntry(entry) {
+      updateEntry(
+        entry,
+        await resolveThumbnail({ services, imaging, stores }, entry),
+      );
     }
 
     // The record goes before its files, so a failure or a kill never leaves an entry without its photo.
@@ -71,25 +86,17 @@ export function createRecentsStore({ services, imaging, stores }) {
           thumbnailPath: createThumbnailPath(),
           exportedAt: new Date().toISOString(),
         };
-        // A thumbnail that fails here is drawn again by refreshRecentEdits.
-        const [recordResult] = await Promise.allSettled([
-          collection.write({ ...fields, sessionJson: JSON.stringify(session) }),
-          imaging.writeThumbnail({
-            picture,
-            session,
-            path: fields.thumbnailPath,
-          }),
-        ]);
-        if (recordResult.status === "rejected") {
-          const error = new AppError(
-            ErrorCode.RecentEditNotStored,
-            `Recent edit not stored: id=${session.id}`,
-            {
-              cause: recordResult.reason,
-            },
-          );
+        try {
+          await collection.write({
+            ...fields,
+            sessionJson: JSON.stringify(session),
+          });
+        } catch (cause) {
+          const message = `Recent edit not stored: id=${session.id}`;
+          const error = new AppError(ErrorCode.RecentEditNotStored, message, {
+            cause,
+          });
           stores.notices.getState().showError(error);
-          await stores.deleteUnreferencedFiles([fields.thumbnailPath]);
           return;
         }
 
@@ -103,6 +110,12 @@ export function createRecentsStore({ services, imaging, stores }) {
             ...otherEntries,
           ],
         });
+        // Not awaited, so that the save's confirmation does not wait for it.
+        thumbnailWrite = writeThumbnail({
+          picture,
+          session,
+          path: fields.thumbnailPath,
+        });
         await stores.deleteUnreferencedFiles(
           previousEntries.flatMap(listRecentEditPaths),
         );
@@ -111,16 +124,11 @@ export function createRecentsStore({ services, imaging, stores }) {
 
       /** Finds each entry's thumbnail, drawing a purged one again, and notices originals that are gone. */
       async refreshRecentEdits() {
-        for (const entry of get().entries.filter(
-          ({ isSourceAvailable }) => isSourceAvailable,
-        )) {
-          updateEntry(
-            entry,
-            await resolveThumbnail({ services, imaging }, entry),
-          );
-          // The entry may have been removed while its thumbnail was being drawn.
-          await stores.deleteUnreferencedFiles([entry.thumbnailPath]);
-        }
+        await thumbnailWrite;
+        const entries = get().entries.filter(
+          (entry) => entry.isSourceAvailable,
+        );
+        await Promise.all(entries.map(refreshEntry));
       },
 
       /** Reads the whole original, which also finds one that exists but is damaged. */

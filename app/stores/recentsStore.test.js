@@ -35,6 +35,7 @@ test("an edit reopened after a restart saves the same bytes and stays one entry"
     .getState("editor")
     .openStoredSession(listSessions(app)[0], { isSaved: true });
   await app.getState("editor").saveSession();
+  await app.getState("recents").refreshRecentEdits();
 
   const [firstFile, secondFile] = app.services.photoLibrary.savedPhotos;
   expect(secondFile.bytes).toEqual(firstFile.bytes);
@@ -104,6 +105,28 @@ test("a thumbnail that fails to draw does not cost the entry", async () => {
     .mockRejectedValueOnce(new Error("Out of memory"));
   const session = await saveEdit(app);
   expect(listSessions(app)).toEqual([session]);
+});
+
+test("a thumbnail that finishes after its entry was removed is deleted", async () => {
+  const app = await launchApp();
+  let finishDrawing;
+  const drawing = new Promise((resolve) => {
+    finishDrawing = resolve;
+  });
+  jest
+    .spyOn(app.imaging, "writeThumbnail")
+    .mockImplementation(async ({ path }) => {
+      await drawing;
+      await app.services.files.writeBytes(path, [1]);
+    });
+  await openEdit(app);
+  await app.getState("editor").saveSession();
+  await app.getState("recents").clearRecentEdits();
+
+  finishDrawing();
+  await app.getState("recents").refreshRecentEdits();
+
+  expect(listStoredPaths(app, "cache/thumbnails")).toEqual([]);
 });
 
 test("a purged thumbnail is drawn again", async () => {

@@ -1,7 +1,11 @@
+import { Mutex } from "es-toolkit";
 import { nanoid } from "nanoid/non-secure";
 import { ErrorCode } from "../utils/errors";
+import { runExclusively } from "../utils/runExclusively";
 
 const REDRAW_PICTURE_SIDE = 1024;
+// Each redraw decodes a photo, so they run one at a time.
+const redrawMutex = new Mutex();
 
 /** Each thumbnail gets a new name, because the image view caches by address. */
 export function createThumbnailPath() {
@@ -29,13 +33,17 @@ async function redrawThumbnail(imaging, { session, thumbnailPath }) {
  * directory at any time, so a missing thumbnail is drawn again. If that fails, `thumbnailUri` is null.
  */
 export async function resolveThumbnail(
-  { services, imaging },
+  { services, imaging, stores },
   { session, thumbnailPath },
 ) {
   const { files } = services;
   try {
     if (!(await files.getFileSize(thumbnailPath))) {
-      await redrawThumbnail(imaging, { session, thumbnailPath });
+      await runExclusively(redrawMutex, () =>
+        redrawThumbnail(imaging, { session, thumbnailPath }),
+      );
+      // Its entry may have been removed meanwhile.
+      await stores.deleteUnreferencedFiles([thumbnailPath]);
     }
     return {
       thumbnailUri: await files.getUri(thumbnailPath),

@@ -42,11 +42,12 @@ export async function openEdit(app, changes = {}, bytes = undefined) {
   return app.getState("editor").session;
 }
 
-/** Opens, saves and closes an edit, and resolves to its session. */
+/** Opens and saves an edit, returns to Home, and resolves to its session. */
 export async function saveEdit(app, changes, bytes) {
   const session = await openEdit(app, changes, bytes);
   await app.getState("editor").saveSession();
   await app.getState("editor").closeSession();
+  await app.getState("recents").refreshRecentEdits();
   return session;
 }
 
