@@ -11,7 +11,6 @@ export default StyleSheet.create({
   },
   barTab: {
     flexGrow: 1,
-    minWidth: "15%",
     alignItems: "center",
     justifyContent: "center",
     gap: 3,

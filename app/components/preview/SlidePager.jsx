@@ -47,6 +47,8 @@ export default function SlidePager({
       {range(slideCount).map((index) => (
         <View
           key={index}
+          // On a flattened view, a change of aria-hidden would detach the canvas during the swipe.
+          collapsable={false}
           aria-hidden={index !== slideIndex}
           style={{ width, height }}
         >

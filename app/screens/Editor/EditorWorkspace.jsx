@@ -47,7 +47,12 @@ export default function EditorWorkspace(editProps) {
 
   return (
     <Screen>
-      <View aria-hidden={isExportOpen} style={styles.workspace}>
+      {/* On a flattened view, a change of aria-hidden would detach the canvas and reattach it. */}
+      <View
+        collapsable={false}
+        aria-hidden={isExportOpen}
+        style={styles.workspace}
+      >
         <EditorHeader
           hasExportMode={isTablet}
           onExport={openExport}
