@@ -39,6 +39,8 @@ test.describe("a three-slide carousel", () => {
     const endTouch = await startTouch(page, (progress) => [
       getBoxPoint(box, 0.9 - 0.7 * progress),
     ]);
+    // A pause cancels the fling, which in Chromium can pass more than one slide.
+    await page.waitForTimeout(300);
     await endTouch();
 
     await expect(page.getByText("Slide 2 of 3")).toBeVisible();
