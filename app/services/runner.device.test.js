@@ -55,7 +55,12 @@ it("gives each runtime one job at a time", async () => {
   const runtimeNames = runOnRuntimeAsync.mock.calls.map(
     ([runtime]) => runtime.name,
   );
-  expect(runtimeNames.sort()).toEqual(["imaging-0", "imaging-1", "imaging-2"]);
+  expect(runtimeNames.sort()).toEqual([
+    "imaging-0",
+    "imaging-1",
+    "imaging-2",
+    "imaging-3",
+  ]);
 });
 
 it("reports a failed job as a render failure", async () => {

@@ -9,8 +9,8 @@ import {
 import { createRunnerPool } from "../imaging/runner/createRunnerPool";
 import { JOBS } from "../imaging/runner/jobs";
 
-// Every supported phone has at least four cores. One is left for the interface.
-const RUNTIME_COUNT = 3;
+// Most phones have six or eight cores, so this leaves some for the interface.
+const RUNTIME_COUNT = 4;
 
 // Each of Skia's factories adds a runtime to an unlocked map at its first use there. Making those first
 // uses one runtime at a time, before any job, leaves only reads for when the runtimes work at once.

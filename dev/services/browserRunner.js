@@ -5,7 +5,7 @@ import { clamp, compact, range } from "es-toolkit";
 import { createRunnerPool } from "../../app/imaging/runner/createRunnerPool";
 import { createWorkerClient } from "./workerClient";
 
-const MAX_WORKER_COUNT = 3;
+const MAX_WORKER_COUNT = 4;
 
 function startRuntime() {
   const client = createWorkerClient(

@@ -21,11 +21,12 @@ import { createPremultipliedSurface } from "./premultipliedSurface";
 const getSkia = once(async (wasmUrl) => {
   const CanvasKit = await initializeCanvasKit({ locateFile: () => wasmUrl });
   const colorSpace = CanvasKit.ColorSpace.SRGB;
-  return JsiSkApi({
-    ...CanvasKit,
-    MakeSurface: (width, height) =>
-      createPremultipliedSurface(CanvasKit, { width, height, colorSpace }),
-  });
+  const makeSurface = (width, height) =>
+    createPremultipliedSurface(CanvasKit, { width, height, colorSpace });
+  // Inherits and does not copy, because CanvasKit replaces its heap views when its memory grows.
+  return JsiSkApi(
+    Object.create(CanvasKit, { MakeSurface: { value: makeSurface } }),
+  );
 });
 
 function listBuffers(value) {

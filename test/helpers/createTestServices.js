@@ -13,7 +13,7 @@ import {
 import { createNodeFonts } from "./nodeFonts";
 import { createSystemCodecModel } from "./systemCodecModel";
 
-const RUNTIME_COUNT = 3;
+const RUNTIME_COUNT = 4;
 
 /**
  * Services for Node that take the phone's route through the pipeline, with real pixels.

@@ -1,9 +1,8 @@
-import { range } from "es-toolkit";
+import { minBy, range } from "es-toolkit";
 
 import { rotateSize } from "../../utils/aspectRatio";
 import { computeLayout, getSourceMatrix } from "../../utils/canvasLayout";
 import { getCropBox } from "../../utils/cropGeometry";
-import { clamp } from "../../utils/math";
 import { getOutputSize } from "../../utils/outputSize";
 import {
   clampRect,
@@ -17,8 +16,7 @@ import { invertMatrix } from "../render/matrix";
 
 // The upper limit bounds each runtime's memory. Below the lower one, a job's setup costs more than it saves.
 const MAX_TILE_PIXELS = 1_200_000;
-const MIN_TILE_PIXELS = 200_000;
-const TILES_PER_RUNTIME = 2;
+const MIN_TILE_PIXELS = 150_000;
 // What the renderer's cubic filter reads beyond a straightened tile.
 const FILTER_MARGIN = 3;
 
@@ -30,26 +28,23 @@ function splitInterval(start, length, count) {
   ]);
 }
 
-/** Cuts `rect` into nearly square whole-pixel tiles, enough to keep `runtimeCount` runtimes busy. */
+/** A multiple of `runtimeCount` where possible, so that no runtime is left alone with a last tile. */
+function countTiles(pixelCount, runtimeCount) {
+  const roundCount = Math.ceil(pixelCount / (runtimeCount * MAX_TILE_PIXELS));
+  const maxCount = Math.max(1, Math.floor(pixelCount / MIN_TILE_PIXELS));
+  return Math.min(roundCount * runtimeCount, maxCount);
+}
+
+/** Cuts `rect` into whole-pixel tiles. They are roughly square, which keeps a straightened tile's Region small. */
 export function splitIntoTiles(rect, runtimeCount) {
-  const pixelCount = rect.width * rect.height;
-  const tilePixels = clamp(
-    pixelCount / (runtimeCount * TILES_PER_RUNTIME),
-    MIN_TILE_PIXELS,
-    MAX_TILE_PIXELS,
-  );
-  const tileCount = Math.max(1, Math.round(pixelCount / tilePixels));
-  const columnCount = clamp(
-    Math.round(rect.width / Math.sqrt(tilePixels)),
-    1,
-    tileCount,
+  const tileCount = countTiles(rect.width * rect.height, runtimeCount);
+  const squareColumnCount = Math.sqrt((tileCount * rect.width) / rect.height);
+  const columnCount = minBy(
+    range(1, tileCount + 1).filter((count) => tileCount % count === 0),
+    (count) => Math.abs(Math.log(count / squareColumnCount)),
   );
   const columns = splitInterval(rect.x, rect.width, columnCount);
-  const rows = splitInterval(
-    rect.y,
-    rect.height,
-    Math.ceil(tileCount / columnCount),
-  );
+  const rows = splitInterval(rect.y, rect.height, tileCount / columnCount);
   return rows.flatMap(([y, height]) =>
     columns.map(([x, width]) => ({ x, y, width, height })),
   );

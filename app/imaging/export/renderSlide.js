@@ -33,10 +33,10 @@ export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
     await encoder.writeTile(tile, getRelativeRect(tileRect, slideRect));
   }
 
-  // One more than there are runtimes, so that the next region is ready when one becomes idle.
+  // Two tiles a runtime, so that a job is always waiting when one becomes idle.
   return processConcurrently(
     splitIntoTiles(slideRect, runner.runtimeCount),
-    runner.runtimeCount + 1,
+    2 * runner.runtimeCount,
     drawTile,
   );
 }

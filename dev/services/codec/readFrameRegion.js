@@ -13,24 +13,29 @@ import { invertMatrix } from "../../../app/imaging/render/matrix";
 import { AlphaType } from "../../../app/imaging/render/skiaEnums";
 import { halvePixels, resizePixels } from "./resizePixels";
 
+// Chromium keeps each destination of copyTo alive until the next garbage collection, so there is only one.
+const stripWords = new Int32Array(2 ** 20);
+
 /** The RGBA words of a rect. A frame with subsampled chroma is read only from even coordinates. */
 async function copyPixels(videoFrame, { x, y, width, height }) {
-  const rect = {
-    x: x - (x % 2),
-    y: y - (y % 2),
-    width: width + (x % 2),
-    height: height + (y % 2),
-  };
-  const words = new Int32Array(rect.width * rect.height);
-  await videoFrame.copyTo(words, { rect, format: "RGBA" });
-  if (rect.width === width && rect.height === height) return words;
-
-  const cropped = new Int32Array(width * height);
-  for (let row = 0; row < height; row += 1) {
-    const start = (row + (y % 2)) * rect.width + (x % 2);
-    cropped.set(words.subarray(start, start + width), row * width);
+  const words = new Int32Array(width * height);
+  const stripWidth = width + (x % 2);
+  const stripHeight = 2 * Math.floor(stripWords.length / stripWidth / 2);
+  for (let top = y - (y % 2); top < y + height; top += stripHeight) {
+    const bottom = Math.min(top + stripHeight, y + height);
+    const rect = {
+      x: x - (x % 2),
+      y: top,
+      width: stripWidth,
+      height: bottom - top,
+    };
+    await videoFrame.copyTo(stripWords, { rect, format: "RGBA" });
+    for (let row = Math.max(top, y); row < bottom; row += 1) {
+      const start = (row - top) * stripWidth + (x % 2);
+      words.set(stripWords.subarray(start, start + width), (row - y) * width);
+    }
   }
-  return cropped;
+  return words;
 }
 
 /** Turns stored pixels upright. `size` is upright. */
