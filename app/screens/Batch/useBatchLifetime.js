@@ -45,7 +45,12 @@ export default function useBatchLifetime() {
 
   useEffect(() => {
     return () => {
-      batch.getState().closeBatch();
+      // Android also unmounts every screen when it recreates the activity, and Home then offers the draft.
+      // A run is stopped even so, because no screen would show it.
+      const { routes } = navigation.getState();
+      const isRouteRemoved = !routes.some(({ name }) => name === "Batch");
+      const { isRunning, closeBatch } = batch.getState();
+      if (isRouteRemoved || isRunning) closeBatch();
     };
-  }, [batch]);
+  }, [batch, navigation]);
 }
