@@ -27,7 +27,14 @@ export default function Prompt({
 
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
+      {/* A tap outside is often a double tap, or meant for the keyboard, so it does not dismiss. */}
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={onDismiss}
+        style={[styles.dialog, { width }]}
+      >
         <ScrollView
           role="alertdialog"
           aria-label={title ?? message}

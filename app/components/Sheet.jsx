@@ -3,6 +3,7 @@ import { Portal } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useAndroidBack from "../hooks/useAndroidBack";
+import useDoubleTapGuard from "../hooks/useDoubleTapGuard";
 import { sizes } from "../theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
@@ -23,6 +24,7 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const isCentered = useWindowDimensions().width > sizes.contentMaxWidth;
   const bottomInset = { paddingBottom: insets.bottom };
+  const handleBackdropPress = useDoubleTapGuard(onDismiss);
   useAndroidBack(onDismiss);
 
   return (
@@ -42,7 +44,7 @@ export default function Sheet({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={handleBackdropPress}
           style={styles.backdrop}
         />
         <View
@@ -57,6 +59,7 @@ export default function Sheet({
               role="heading"
               variant="title"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
               style={styles.title}
             >
               {title}

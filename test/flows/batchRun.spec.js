@@ -115,6 +115,16 @@ test("the result shows on a small phone whose panel was open at the start", asyn
   await expect(getResultLine(page)).toBeInViewport();
 });
 
+test("a double tap on Start batch does not cancel it", async ({ page }) => {
+  await pickFiles(page, "Batch", Array(10).fill(photo));
+
+  await getControl(page, "button", "Start batch").dblclick();
+
+  await expect(getResultLine(page)).toHaveText(
+    "Saved 10 · Failed 0 · Skipped 0",
+  );
+});
+
 test.describe("while a batch runs", () => {
   test.beforeEach(async ({ page }) => {
     await pickFiles(page, "Batch", Array(LONG_BATCH_SIZE).fill(photo));

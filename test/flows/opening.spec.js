@@ -73,6 +73,12 @@ test.describe("with unsaved edits", () => {
     await expect(page.getByTestId("output-size")).toHaveText("32×64");
   });
 
+  test("a double tap on Close leaves its question open", async ({ page }) => {
+    await page.getByRole("button", { name: "Close", exact: true }).dblclick();
+
+    await expect(page.getByText("Discard your edits?")).toBeVisible();
+  });
+
   test("picking the same photo again opens a fresh Editor", async ({
     page,
   }) => {

@@ -18,15 +18,21 @@ export default function BatchProgress() {
 
   return (
     <View style={styles.container}>
-      <View>
-        <AppText variant="title" style={styles.count}>
+      {/* Cancel is in the top row, out of reach of a double tap on Start batch. */}
+      <View style={styles.header}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={1.5}
+          style={styles.count}
+        >
           {`Saving ${currentNumber} of ${items.length}`}
         </AppText>
-        <AppText variant="caption" tone="textMuted">
-          {isCancelling
-            ? "Stopping after this photo."
-            : "Keep Matboard open until it finishes."}
-        </AppText>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          disabled={isCancelling}
+          onPress={cancelBatch}
+        />
       </View>
       <View style={styles.bar}>
         <ProgressBar
@@ -35,12 +41,11 @@ export default function BatchProgress() {
           style={styles.bar}
         />
       </View>
-      <Button
-        label="Cancel"
-        variant="secondary"
-        disabled={isCancelling}
-        onPress={cancelBatch}
-      />
+      <AppText variant="caption" tone="textMuted">
+        {isCancelling
+          ? "Stopping after this photo."
+          : "Keep Matboard open until it finishes."}
+      </AppText>
     </View>
   );
 }

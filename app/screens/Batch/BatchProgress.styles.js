@@ -10,6 +10,7 @@ export default StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.md,
   },
-  count: { marginBottom: 2, fontVariant: ["tabular-nums"] },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  count: { flex: 1, fontVariant: ["tabular-nums"] },
   bar: { height: 4, borderRadius: radii.pill },
 });
