@@ -1,7 +1,7 @@
 import { pick } from "es-toolkit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { listPresetIds } from "../utils/sizeSets";
+import { listRepeatablePresetIds } from "../utils/sizeSets";
 import { createStoredRecord } from "./storedRecord";
 import { preferencesSchema } from "./storedSchemas";
 
@@ -38,14 +38,14 @@ export function createPreferencesStore({ services, stores }) {
     },
 
     rememberSavedSession(session) {
-      const isSizeSet = session.extraSizes.length > 0;
+      const presetIds = listRepeatablePresetIds(session);
       return get().updatePreferences({
         lastBorder: session.border,
         lastWatermark: session.watermark,
         lastColor: session.color,
         lastExportTier: session.exportTier,
         lastFormat: session.format,
-        lastSizeSet: isSizeSet ? listPresetIds(session) : get().lastSizeSet,
+        lastSizeSet: presetIds.length > 1 ? presetIds : get().lastSizeSet,
       });
     },
   }));

@@ -11,6 +11,7 @@ import {
   DEFAULT_WATERMARK,
   NEUTRAL_COLOR,
 } from "../utils/session";
+import { selectCustomRatio } from "../utils/sessionEdits";
 import { applySizeSet } from "../utils/sizeSets";
 
 const border = { ...DEFAULT_BORDER, enabled: true, thicknessPct: 6 };
@@ -44,6 +45,19 @@ test("saving a single size keeps the last size set", async () => {
     .getState("preferences")
     .rememberSavedSession(applySizeSet(session, presetIds));
   await app.getState("preferences").rememberSavedSession(session);
+  expect(app.getState("preferences").lastSizeSet).toEqual(presetIds);
+});
+
+test("the last size set leaves out a custom ratio", async () => {
+  const app = await launchApp();
+  const presetIds = ["instagram-portrait", "x-post"];
+  const session = selectCustomRatio(await openEdit(app), {
+    ratioW: 5,
+    ratioH: 7,
+  });
+  await app
+    .getState("preferences")
+    .rememberSavedSession(applySizeSet(session, presetIds));
   expect(app.getState("preferences").lastSizeSet).toEqual(presetIds);
 });
 

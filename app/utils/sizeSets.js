@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { pick, without } from "es-toolkit";
 import { getCropBox, resizeCrop, setCropBox } from "./cropGeometry";
 import { snapCropToPixels } from "./pixelCrop";
 import { findPreset } from "./presets";
@@ -29,6 +29,11 @@ export function countOutputFiles(session) {
 
 export function listPresetIds(session) {
   return [session, ...session.extraSizes].map((size) => size.presetId);
+}
+
+/** The sizes that an id alone reproduces on another photo: not a Free or a Custom shape. */
+export function listRepeatablePresetIds(session) {
+  return without(listPresetIds(session), "free", "custom");
 }
 
 /** Applies `editSize` to the standalone session of each extra size. */
