@@ -74,6 +74,21 @@ test.describe("a share over unsaved edits", () => {
   });
 });
 
+test("a share that arrives during Close's question survives Discard", async ({
+  page,
+}) => {
+  await openPhoto(page, await createSolidPhoto({ width: 200, height: 100 }));
+  await pressButton(page, "Rotate");
+  await pressButton(page, "Close");
+  await sharePhotos(page, [photo]);
+  await page.getByText("Shared with Matboard").waitFor();
+
+  await pressButton(page, "Discard");
+  await pressButton(page, "Edit");
+
+  await expect(page.getByTestId("output-size")).toHaveText("320×240");
+});
+
 test("a share over a changed batch asks once before it replaces the batch", async ({
   page,
 }) => {

@@ -1,10 +1,7 @@
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useAppStore, useStores } from "../../context/AppContext";
+import useRemovalGuard from "../../hooks/useRemovalGuard";
 import { hasUnsavedBatchWork } from "../../stores/batchStore";
 
 const STOP_QUESTION = {
@@ -31,12 +28,11 @@ export default function useBatchLifetime() {
   const isEmpty = useAppStore("batch", (state) => state.items.length === 0);
 
   // The Share screen, which can replace a batch under it, asks its own question.
-  usePreventRemove(hasUnsavedWork && isFocused, async ({ data }) => {
+  useRemovalGuard(hasUnsavedWork && isFocused, () => {
     const question = batch.getState().isRunning
       ? STOP_QUESTION
       : DISCARD_QUESTION;
-    if (await notices.getState().requestConfirmation(question))
-      navigation.dispatch(data.action);
+    return notices.getState().requestConfirmation(question);
   });
 
   useEffect(() => {
