@@ -25,12 +25,19 @@ export default function Choice({
     onPress();
   }
 
+  // Pressable handles Space only for role="button".
+  function handleKeyDown(event) {
+    if (event.nativeEvent.key !== " ") return;
+    event.preventDefault();
+    handlePress();
+  }
+
   return (
     <Touchable
       role={role}
       label={isLocked ? `${label}, needs Pro` : label}
       onPress={handlePress}
-      {...(stateProp && { [stateProp]: isSelected })}
+      {...(stateProp && { [stateProp]: isSelected, onKeyDown: handleKeyDown })}
       {...props}
     />
   );

@@ -2,8 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useServices, useStores } from "../context/AppContext";
 
-/** Handles ⌘S, ⌘P, ⌘Z and ⇧⌘Z while the screen is focused and no dialog is open. */
+/** Handles ⌘S, ⌘P, ⌘Z and ⇧⌘Z while `isEnabled`, the screen is focused and no dialog is open. */
 export default function useKeyboardShortcuts({
+  isEnabled,
   onSave,
   onPreview,
   onUndo,
@@ -14,7 +15,7 @@ export default function useKeyboardShortcuts({
   const isFocused = useIsFocused();
 
   const handleShortcut = useEffectEvent((shortcutId) => {
-    if (notices.getState().dialogs.length > 0) return;
+    if (!isEnabled || notices.getState().dialogs.length > 0) return;
     const handlers = {
       save: onSave,
       preview: onPreview,

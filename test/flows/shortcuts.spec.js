@@ -80,3 +80,25 @@ test("⌘Z does nothing while Preview covers the Editor", async ({ page }) => {
   await pressButton(page, "Back");
   await expect(getControl(page, "button", "Undo")).toBeEnabled();
 });
+
+test("shortcuts do nothing while a size is being adjusted", async ({
+  page,
+}) => {
+  await pressButton(page, "Save");
+  await pressButton(page, "Adjust Original 100×200");
+
+  await page.keyboard.press("Meta+z");
+
+  await pressButton(page, "Done");
+  expect(await readSizeSavedBy(page, "Meta+s")).toBe("100×200");
+});
+
+for (const key of ["Space", "Enter"]) {
+  test(`${key} toggles a focused switch`, async ({ page }) => {
+    await openPanel(page, "Border");
+
+    await getControl(page, "switch", "Show border").press(key);
+
+    await expect(getControl(page, "switch", "Show border")).toBeChecked();
+  });
+}

@@ -17,11 +17,12 @@ import TabletLayout from "./TabletLayout";
 
 export default function EditorWorkspace(editProps) {
   const navigation = useNavigation();
-  const { editor } = useStores();
+  const { editor, notices } = useStores();
   const edit = useEdit(editProps);
   const { width, height } = useWindowDimensions();
   const isTablet = useIsTablet();
   const [isExportOpen, setIsExportOpen] = useState(false);
+  const [adjustedOutput, setAdjustedOutput] = useState(null);
 
   function openExport() {
     Keyboard.dismiss();
@@ -30,15 +31,20 @@ export default function EditorWorkspace(editProps) {
 
   function closeExport() {
     setIsExportOpen(false);
+    setAdjustedOutput(null);
   }
 
   function openPreview() {
+    // A toast would cover Preview's chips.
+    notices.getState().dismissToast();
     navigation.navigate("Preview");
   }
 
   const savePhoto = useSave({ onSaved: closeExport });
 
   useKeyboardShortcuts({
+    // An adjustment joins the session only on Done, so a save before that would omit it.
+    isEnabled: adjustedOutput === null,
     onSave: savePhoto,
     onPreview: openPreview,
     onUndo: () => editor.getState().undo(),
@@ -72,7 +78,13 @@ export default function EditorWorkspace(editProps) {
         )}
       </View>
       {isExportOpen && (
-        <ExportSheet edit={edit} onSave={savePhoto} onDismiss={closeExport} />
+        <ExportSheet
+          edit={edit}
+          adjustedOutput={adjustedOutput}
+          onAdjust={setAdjustedOutput}
+          onSave={savePhoto}
+          onDismiss={closeExport}
+        />
       )}
       <DropTarget />
     </Screen>

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import Button from "../../../components/Button";
 import CropSheet from "../../../components/CropSheet";
 import Sheet from "../../../components/Sheet";
@@ -10,18 +10,24 @@ import ExportSummary from "./ExportSummary";
 import SaveProgress from "./SaveProgress";
 import SizeSet from "./SizeSet";
 
-export default function ExportSheet({ edit, onSave, onDismiss }) {
+/** `adjustedOutput` is the size whose crop sheet is open, or null; `onAdjust` sets it. */
+export default function ExportSheet({
+  edit,
+  adjustedOutput,
+  onAdjust,
+  onSave,
+  onDismiss,
+}) {
   const { photo, picture, session, commitSession } = edit;
   const isSaving = useAppStore(
     "editor",
     (state) => state.saveProgress !== null,
   );
-  const [adjustedOutput, setAdjustedOutput] = useState(null);
   const scrollViewRef = useRef(null);
 
   function finishAdjusting(output) {
     commitSession(updateSize(session, output));
-    setAdjustedOutput(null);
+    onAdjust(null);
   }
 
   const footer = (
@@ -43,7 +49,7 @@ export default function ExportSheet({ edit, onSave, onDismiss }) {
         <ExportOptions session={session} onChange={commitSession} />
         <SizeSet
           edit={edit}
-          onAdjust={setAdjustedOutput}
+          onAdjust={onAdjust}
           onListOpen={(y) => scrollViewRef.current.scrollTo({ y })}
         />
       </Sheet>
@@ -55,7 +61,7 @@ export default function ExportSheet({ edit, onSave, onDismiss }) {
           picture={picture}
           session={adjustedOutput}
           onDone={finishAdjusting}
-          onDismiss={() => setAdjustedOutput(null)}
+          onDismiss={() => onAdjust(null)}
         />
       )}
     </>

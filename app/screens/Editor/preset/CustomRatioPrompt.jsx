@@ -16,12 +16,17 @@ export default function CustomRatioPrompt({ ratio, onApply, onDismiss }) {
   const [widthText, setWidthText] = useState(String(ratio.ratioW));
   const [heightText, setHeightText] = useState(String(ratio.ratioH));
   const typedRatio = parseCustomRatio(widthText, heightText);
+
+  function applyRatio() {
+    if (typedRatio) onApply(typedRatio);
+  }
+
   const actions = [
     { label: "Cancel", variant: "secondary", onPress: onDismiss },
     {
       label: "Apply",
       disabled: !typedRatio,
-      onPress: () => onApply(typedRatio),
+      onPress: applyRatio,
     },
   ];
 
@@ -38,6 +43,7 @@ export default function CustomRatioPrompt({ ratio, onApply, onDismiss }) {
           label="Height"
           defaultValue={String(ratio.ratioH)}
           onChangeText={setHeightText}
+          onSubmitEditing={applyRatio}
           {...FIELD_PROPS}
         />
       </View>
