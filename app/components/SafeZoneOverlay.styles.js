@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
 
 export default StyleSheet.create({
-  overlay: { position: "absolute", overflow: "hidden", pointerEvents: "none" },
+  overlay: { overflow: "hidden", pointerEvents: "none" },
 });

@@ -6,6 +6,7 @@ import {
   getControl,
   openApp,
   openPhoto,
+  pressButton,
   savePhoto,
   test,
 } from "./support";
@@ -37,6 +38,14 @@ test("a story's controls are shaded on the canvas until Safe zones is switched o
   await getControl(page, "switch", "Safe zones").click();
 
   await expect.poll(() => readLevelAt(page, 0.5, 0.9)).toBe(GRAY_LEVEL);
+});
+
+test("the second slide of a story is shaded too", async ({ page }) => {
+  await choosePreset(page, "Instagram Story 9:16 1080×1920");
+  await pressButton(page, "More slides");
+
+  await expect.poll(() => readLevelAt(page, 0.75, 0.5)).toBe(GRAY_LEVEL);
+  expect(await readLevelAt(page, 0.75, 0.9)).toBeLessThan(150);
 });
 
 test("a header is shaded where the avatar covers it", async ({ page }) => {

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
@@ -120,13 +121,15 @@ export default function CropStage({
             },
           ]}
         >
-          {showsSafeZones && (
-            <SafeZoneOverlay
-              presetId={session.presetId}
-              width={frameRect.width / session.slideCount}
-              height={frameRect.height}
-            />
-          )}
+          {showsSafeZones &&
+            range(session.slideCount).map((slideIndex) => (
+              <SafeZoneOverlay
+                key={slideIndex}
+                presetId={session.presetId}
+                width={frameRect.width / session.slideCount}
+                height={frameRect.height}
+              />
+            ))}
         </View>
         <CropFrame
           liveFrame={liveFrame}

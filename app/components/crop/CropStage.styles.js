@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 
 export default StyleSheet.create({
   stage: { ...StyleSheet.absoluteFill },
-  frame: { position: "absolute", pointerEvents: "none" },
+  frame: { position: "absolute", flexDirection: "row", pointerEvents: "none" },
 });
