@@ -1,5 +1,6 @@
 import { readImageInfo, readTags } from "../helpers/inspectImage";
 import {
+  CAMERA_AND_GPS_EXIF,
   createGpsPhoto,
   createSolidPhoto,
   LOCATION,
@@ -135,6 +136,29 @@ test.describe("a photo with camera and GPS data", () => {
 
     expect(sharedBytes.equals(savedBytes)).toBe(true);
   });
+});
+
+test("the Metadata panel says that all-zero GPS tags are no location", async ({
+  page,
+}) => {
+  const zeroDegrees = "0/1 0/1 0/1";
+  const IFD3 = {
+    ...CAMERA_AND_GPS_EXIF.IFD3,
+    GPSLatitude: zeroDegrees,
+    GPSLongitude: zeroDegrees,
+  };
+  await openApp(page);
+  await openPhoto(
+    page,
+    await createSolidPhoto({ exif: { ...CAMERA_AND_GPS_EXIF, IFD3 } }),
+  );
+  await openPanel(page, "Metadata");
+
+  await chooseOption(page, "Keep location");
+
+  await expect(
+    page.getByText("Keeps camera and date. This photo has no location."),
+  ).toBeVisible();
 });
 
 test("Strip all saves an Original without metadata for a Pro user", async ({

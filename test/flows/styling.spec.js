@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import {
   getColorDistance,
+  getMeanDifference,
   getPixel,
   readPixels,
 } from "../helpers/inspectImage";
@@ -8,6 +9,7 @@ import { createSolidPhoto } from "../helpers/photoFixtures";
 import {
   chooseOption,
   choosePreset,
+  confirmSave,
   expect,
   getControl,
   openApp,
@@ -170,4 +172,39 @@ test.describe("with a photo open", () => {
       await readColorAt(await savePhoto(page, { format: "PNG" }), 0.5, 0.05),
     ).toEqual([0x12, 0xab, 0x34, 255]);
   });
+});
+
+test("a watermark in several scripts is the same on every slide of a carousel", async ({
+  page,
+}) => {
+  await openApp(page);
+  await openPhoto(
+    page,
+    await createSolidPhoto({
+      width: 1200,
+      height: 400,
+      color: PHOTO_COLOR,
+      format: "png",
+    }),
+  );
+  await choosePreset(page, "Instagram Square 1:1 1080×1080");
+  await openPanel(page, "Watermark");
+  await getControl(page, "textbox", "Watermark text").fill(
+    "© Zoë 写真 مرحبا 📷",
+  );
+  const expectedPixels = await readPixels(
+    await savePhoto(page, { tier: "Social optimized", format: "PNG" }),
+  );
+  await openPanel(page, "Preset");
+  await pressButton(page, "More slides");
+  await pressButton(page, "More slides");
+  await pressButton(page, "Save");
+
+  const slides = await confirmSave(page, 3);
+
+  for (const bytes of slides) {
+    expect(
+      getMeanDifference(await readPixels(bytes), expectedPixels),
+    ).toBeLessThan(0.05);
+  }
 });
