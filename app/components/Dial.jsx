@@ -1,4 +1,4 @@
-import { TextInput, View } from "react-native";
+import { TextInput, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedProps,
@@ -19,9 +19,13 @@ import DialRuler from "./DialRuler";
 // A TextInput is the only text that Reanimated can change without a React render.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
+const LABEL_WIDTH = 84;
+const MAX_FONT_SCALE = 2;
+
 /** The slider for one value of `edit`. `dial` is an entry of DIALS. */
 export default function Dial({ dial, edit }) {
   const { session, liveSession, commitSession } = edit;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const gesture = useDialGesture(dial, edit);
   const value = getDialValue(dial, session);
   const liveValue = useDerivedValue(() =>
@@ -57,16 +61,22 @@ export default function Dial({ dial, edit }) {
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.labels}>
-        <AppText variant="caption" tone="textMuted">
+        <AppText
+          variant="caption"
+          tone="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {dial.label}
         </AppText>
         <AnimatedTextInput
           readOnly
           tabIndex={-1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           defaultValue={formatDialValue(dial, value)}
           animatedProps={readoutProps}
           style={[
             styles.readout,
+            { width: LABEL_WIDTH * fontScale },
             value !== dial.defaultValue && styles.changedReadout,
           ]}
         />

@@ -9,7 +9,7 @@ export default StyleSheet.create({
     gap: spacing.xs,
   },
   labels: { pointerEvents: "none" },
-  readout: { ...typography.value, width: 84, padding: 0, color: colors.text },
+  readout: { ...typography.value, padding: 0, color: colors.text },
   changedReadout: { color: colors.accent },
   touchArea: { ...StyleSheet.absoluteFill, borderRadius: radii.sm },
 });

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import useIsLargeText from "../hooks/useIsLargeText";
 import useProGate from "../hooks/useProGate";
 import { formatSize } from "../utils/outputSize";
 import {
@@ -57,6 +58,7 @@ export default function PresetList({
   onGroupLayout,
 }) {
   const getGateProps = useProGate();
+  const columnStyle = useIsLargeText() ? styles.halfWidth : styles.thirdWidth;
 
   function renderCard({ id, requiresPro = false, platform, ...card }) {
     const isSelected = selectedIds.includes(id);
@@ -66,7 +68,7 @@ export default function PresetList({
         role={role}
         platform={isHorizontal ? platform : null}
         isSelected={isSelected}
-        style={!isHorizontal && styles.gridCard}
+        style={!isHorizontal && [styles.gridCard, columnStyle]}
         {...card}
         {...getGateProps(requiresPro && !isSelected, () => onSelect(id))}
       />

@@ -6,11 +6,7 @@ export default StyleSheet.create({
   horizontalList: { flexDirection: "row" },
   cards: { flexDirection: "row", gap: 6 },
   wrappedCards: { flexWrap: "wrap" },
-  gridCard: {
-    flexBasis: "30%",
-    flexGrow: 1,
-    minWidth: 0,
-    maxWidth: "32.4%",
-    paddingHorizontal: 2,
-  },
+  gridCard: { flexGrow: 1, minWidth: 0, paddingHorizontal: 2 },
+  thirdWidth: { flexBasis: "30%", maxWidth: "32.4%" },
+  halfWidth: { flexBasis: "45%", maxWidth: "49.2%" },
 });

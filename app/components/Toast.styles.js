@@ -24,7 +24,7 @@ export default StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceRaised,
   },
-  message: { flexShrink: 1, padding: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   actions: { flexDirection: "row" },
   actionContent: { minHeight: sizes.touchTarget },
 });

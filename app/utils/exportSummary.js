@@ -5,6 +5,9 @@ import { getPixelCrop } from "./pixelCrop";
 import { findPreset, getPresetName } from "./presets";
 import { listOutputSessions } from "./sizeSets";
 
+// The warning stands in a footer that does not scroll, so it must stay short.
+const MAX_NAMED_SIZE_COUNT = 2;
+
 function getCropSize(session) {
   return rotateSize(getPixelCrop(session), session.rotation);
 }
@@ -25,7 +28,11 @@ export function describeEnlargement(session) {
     return `Your crop is ${formatSize(getCropSize(session))}, so it will be enlarged and may look soft.`;
   }
   const names = enlargedOutputs.map((output) => getPresetName(output.presetId));
-  return `${names.join(", ")} will be enlarged and may look soft.`;
+  const subject =
+    names.length > MAX_NAMED_SIZE_COUNT
+      ? `${names.length} sizes`
+      : names.join(" and ");
+  return `${subject} will be enlarged and may look soft.`;
 }
 
 export function describeSavedFiles(savedFiles) {

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import Button from "../../components/Button";
 import Chip from "../../components/Chip";
-import ChipRow from "../../components/ChipRow";
 import { useAppStore } from "../../context/AppContext";
 import { isItemLoading } from "../../stores/batchItems";
 import { countResults } from "../../utils/batchResults";
@@ -13,7 +12,7 @@ import BatchSummary from "./BatchSummary";
 import useRunBatch from "./useRunBatch";
 
 /** The last run's result, then the tier, the format and Start batch. */
-export default function BatchFooter({ showsTiers }) {
+export default function BatchFooter({ showsStatus, showsTiers, canShrink }) {
   const navigation = useNavigation();
   const { items, settings, isEdited, updateSettings } = useAppStore("batch");
   const runBatch = useRunBatch();
@@ -33,14 +32,20 @@ export default function BatchFooter({ showsTiers }) {
   }
 
   return (
-    <View style={styles.footer}>
-      {hasResult && <BatchResult />}
-      {!isFinished && <BatchSummary />}
-      {showsTiers && (
-        <ChipRow label="Quality">
-          {renderChoices("exportTier", TIER_NAMES, styles.growingItem)}
-        </ChipRow>
-      )}
+    <View style={[styles.footer, canShrink && styles.shrinkingFooter]}>
+      <ScrollView
+        bounces={false}
+        style={styles.details}
+        contentContainerStyle={styles.detailsContent}
+      >
+        {showsStatus && hasResult && <BatchResult />}
+        {showsStatus && !isFinished && <BatchSummary />}
+        {showsTiers && (
+          <View role="radiogroup" aria-label="Quality" style={styles.tiers}>
+            {renderChoices("exportTier", TIER_NAMES, styles.growingItem)}
+          </View>
+        )}
+      </ScrollView>
       <View style={styles.actionRow}>
         <View role="radiogroup" aria-label="Format" style={styles.formats}>
           {renderChoices("format", FORMAT_NAMES)}

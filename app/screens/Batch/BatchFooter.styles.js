@@ -11,6 +11,10 @@ export default StyleSheet.create({
     paddingTop: 10,
     paddingBottom: spacing.md,
   },
+  shrinkingFooter: { flexShrink: 1 },
+  details: { flexGrow: 0 },
+  detailsContent: { gap: spacing.xs },
+  tiers: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   actionRow: {
     flexDirection: "row",
     flexWrap: "wrap",

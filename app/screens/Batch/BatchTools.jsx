@@ -16,7 +16,7 @@ export default function BatchTools({ openTool, onOpenTool, isSidebar }) {
   const session = getSampleSession(sampleItem, settings);
 
   return (
-    <View style={isSidebar ? styles.sidebar : styles.drawer}>
+    <View style={[isSidebar && styles.sidebar, openTool && styles.openTools]}>
       {openTool && (
         <ScrollView
           key={openTool.label}

@@ -7,9 +7,9 @@ const bottomDivider = {
 };
 
 export default StyleSheet.create({
-  drawer: { flexShrink: 1 },
+  openTools: { flexShrink: 1 },
   sidebar: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: "column-reverse",
     justifyContent: "flex-end",
   },

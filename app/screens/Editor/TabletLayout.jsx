@@ -3,21 +3,28 @@ import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import PreviewSidebar from "../../components/preview/PreviewSidebar";
 import ToolButton from "../../components/ToolButton";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import CanvasArea from "./CanvasArea";
 import styles from "./TabletLayout.styles";
 import { PANEL_TOOLS } from "./toolCatalog";
 
 const { preset, border, watermark, color, metadata } = PANEL_TOOLS;
+const TWO_COLUMNS = [
+  [preset, color, metadata],
+  [border, watermark],
+];
 const THREE_COLUMNS = [[preset, metadata], [color, border], [watermark]];
 const FOUR_COLUMNS = [[preset], [border], [watermark], [color, metadata]];
 const MIN_FOUR_COLUMN_WIDTH = 1100;
 
+function getColumns(width, isLargeText) {
+  if (isLargeText) return TWO_COLUMNS;
+  return width >= MIN_FOUR_COLUMN_WIDTH ? FOUR_COLUMNS : THREE_COLUMNS;
+}
+
 export default function TabletLayout({ edit }) {
   const [collapsedTools, setCollapsedTools] = useState([]);
-  const columns =
-    useWindowDimensions().width >= MIN_FOUR_COLUMN_WIDTH
-      ? FOUR_COLUMNS
-      : THREE_COLUMNS;
+  const columns = getColumns(useWindowDimensions().width, useIsLargeText());
 
   function renderTool(tool) {
     const isOpen = !collapsedTools.includes(tool);

@@ -5,6 +5,8 @@ export default StyleSheet.create({
   stage: { flex: 56, flexDirection: "row" },
   sidebar: {
     width: "33.4%",
+    // Room for Preview's six tabs.
+    minWidth: 310,
     maxWidth: 420,
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderColor: colors.outline,

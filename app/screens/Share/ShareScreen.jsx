@@ -41,7 +41,7 @@ export default function ShareScreen() {
           </AppText>
           <AppText
             tone="textMuted"
-
+            numberOfLines={4}
             style={styles.centeredText}
           >
             {detail}

@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit";
 
 function describeFailures(failures) {
   return failures.length === 1
-    ? `${failures[0].name} couldn't be opened.`
+    ? `1 file couldn't be opened: ${failures[0].name}`
     : `${failures.length} files couldn't be opened.`;
 }
 

@@ -31,10 +31,14 @@ export default function ExportSummary({ photo, session }) {
           </AppText>
         )}
       </View>
-      <AppText variant="caption" tone="textMuted">
+      <AppText variant="caption" tone="textMuted" maxFontSizeMultiplier={1.5}>
         {describeExportMetadata(session, photo.metadata)}
       </AppText>
-      {warning && <AppText variant="caption">{warning}</AppText>}
+      {warning && (
+        <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+          {warning}
+        </AppText>
+      )}
     </View>
   );
 }

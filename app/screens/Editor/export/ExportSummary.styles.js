@@ -6,8 +6,9 @@ export default StyleSheet.create({
   headline: {
     minHeight: 20,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
   badge: {
     paddingHorizontal: spacing.sm,
