@@ -43,7 +43,7 @@ export default function BorderPanel({ edit }) {
         description={
           hasCameraData
             ? "Camera, lens and exposure under the photo"
-            : "This photo has no camera details to show"
+            : "Only for photos that hold camera details"
         }
         value={border.enabled && border.showCaption}
         onValueChange={(showCaption) =>

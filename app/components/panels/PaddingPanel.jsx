@@ -1,4 +1,6 @@
+import { getLockedRatio } from "../../utils/aspectRatio";
 import { selectPadMode } from "../../utils/sessionEdits";
+import AppText from "../AppText";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
 import ColorField from "../ColorField";
@@ -11,6 +13,10 @@ const MODE_LABELS = {
 
 export default function PaddingPanel({ edit }) {
   const { session, picture, liveSession, commitSession } = edit;
+  const needsPreset =
+    session.padMode !== "none" &&
+    !getLockedRatio(session) &&
+    session.extraSizes.length === 0;
 
   function previewColor(padColor) {
     "worklet";
@@ -33,6 +39,11 @@ export default function PaddingPanel({ edit }) {
           />
         ))}
       </ChipRow>
+      {needsPreset && (
+        <AppText variant="caption" tone="textMuted">
+          Choose a preset to see the padding.
+        </AppText>
+      )}
       {session.padMode === "solid" && (
         <ColorField
           label="Background colour"
