@@ -62,6 +62,10 @@ export function createRecentsStore({ services, imaging, stores }) {
       }
     }
 
+    function evictOldestEntries() {
+      return removeEntries(get().entries.slice(MAX_RECENT_EDITS));
+    }
+
     return {
       entries: [],
       hasUnreadableData: false,
@@ -119,12 +123,14 @@ export function createRecentsStore({ services, imaging, stores }) {
         await stores.deleteUnreferencedFiles(
           previousEntries.flatMap(listRecentEditPaths),
         );
-        await removeEntries(get().entries.slice(MAX_RECENT_EDITS));
+        await evictOldestEntries();
       },
 
       /** Finds each entry's thumbnail, drawing a purged one again, and notices originals that are gone. */
       async refreshRecentEdits() {
         await thumbnailWrite;
+        // The app may have been killed between a save and its eviction.
+        await evictOldestEntries();
         const entries = get().entries.filter(
           (entry) => entry.isSourceAvailable,
         );

@@ -58,6 +58,21 @@ test("the eleventh edit evicts the oldest, with its files", async () => {
   );
 });
 
+test("an eviction that did not finish is completed after a relaunch", async () => {
+  const app = await launchApp();
+  await fillRecents(app);
+  const removeItem = jest
+    .spyOn(app.services.storage, "removeItem")
+    .mockRejectedValue(new Error("I/O error"));
+  await saveEdit(app);
+  removeItem.mockRestore();
+
+  const relaunchedApp = await relaunchApp(app);
+  await relaunchedApp.getState("recents").refreshRecentEdits();
+
+  expect(listSessions(relaunchedApp)).toHaveLength(MAX_RECENT_EDITS);
+});
+
 test("a failed write is shown and evicts nothing", async () => {
   const app = await launchApp();
   const sessions = await fillRecents(app);
