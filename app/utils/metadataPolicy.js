@@ -7,6 +7,13 @@ export function getMetadataPolicy({ exportTier, metadataMode }) {
   };
 }
 
+function describeLocation(keepLocation, metadata) {
+  const hasGpsTags = !metadata || metadata.location;
+  if (hasGpsTags && keepLocation) return "Includes the location.";
+  if (hasGpsTags || metadata.hasXmpLocation) return "Location is removed.";
+  return "This photo has no location.";
+}
+
 /** Tells the user what the saved file holds. Without `metadata` it describes photos in general. */
 export function describeExportMetadata(session, metadata) {
   const { keepCameraDate, keepLocation } = getMetadataPolicy(session);
@@ -17,7 +24,5 @@ export function describeExportMetadata(session, metadata) {
   const cameraSentence = hasCameraDate
     ? "Keeps camera and date."
     : "No camera or date to keep.";
-  if (metadata && !metadata.location)
-    return `${cameraSentence} This photo has no location.`;
-  return `${cameraSentence} ${keepLocation ? "Includes the location." : "Location is removed."}`;
+  return `${cameraSentence} ${describeLocation(keepLocation, metadata)}`;
 }

@@ -12,22 +12,24 @@ const DATE_FORMAT = new Intl.DateTimeFormat("en-GB", {
   timeZone: "UTC",
 });
 
-function formatLocation({ latitude, longitude }) {
+function formatLocation({ location, hasXmpLocation }) {
+  if (!location)
+    return hasXmpLocation ? "Noted by a photo editor, and never saved" : "None";
+  const { latitude, longitude } = location;
   const northSouth = `${Math.abs(latitude).toFixed(3)}° ${latitude < 0 ? "S" : "N"}`;
   const eastWest = `${Math.abs(longitude).toFixed(3)}° ${longitude < 0 ? "W" : "E"}`;
   return `${northSouth}, ${eastWest}`;
 }
 
-export default function MetadataFacts({
-  metadata: { camera, lens, takenAt, location },
-}) {
+export default function MetadataFacts({ metadata }) {
+  const { camera, lens, takenAt } = metadata;
   const facts = {
     Camera: camera ?? "Not recorded",
     Lens: lens ?? "Not recorded",
     Date: takenAt
       ? DATE_FORMAT.format(new Date(`${takenAt}Z`))
       : "Not recorded",
-    Location: location ? formatLocation(location) : "None",
+    Location: formatLocation(metadata),
   };
 
   return (

@@ -6,7 +6,7 @@ import { describeExportMetadata } from "../../utils/metadataPolicy";
 import { listProLocks } from "../../utils/tierLimits";
 import AppText from "../AppText";
 import OptionRow from "../OptionRow";
-import SwitchRow from "../SwitchRow";
+import RememberLocationSwitch from "../RememberLocationSwitch";
 import MetadataFacts from "./MetadataFacts";
 import styles from "./Panel.styles";
 
@@ -24,10 +24,6 @@ export default function MetadataPanel({ edit, describesPhoto = true }) {
   const keepLocation = useAppStore(
     "preferences",
     (state) => state.keepLocation,
-  );
-  const updatePreferences = useAppStore(
-    "preferences",
-    (state) => state.updatePreferences,
   );
 
   return (
@@ -56,12 +52,7 @@ export default function MetadataPanel({ edit, describesPhoto = true }) {
         {`Saving as ${TIER_NAMES[session.exportTier]}. ${describeExportMetadata(session, metadata)}`}
       </AppText>
       {(session.metadataMode === "keepAll" || keepLocation) && (
-        <SwitchRow
-          label="Remember for new photos"
-          description="Photos you open later will keep their location too"
-          value={keepLocation}
-          onValueChange={(value) => updatePreferences({ keepLocation: value })}
-        />
+        <RememberLocationSwitch />
       )}
     </View>
   );

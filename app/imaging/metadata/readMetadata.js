@@ -28,9 +28,8 @@ function getLocation(gpsTags) {
   return isInRange && !isRedacted ? { latitude, longitude } : null;
 }
 
-function readCaptureTags(exifValues, xmpBytes) {
+function readCaptureTags(exifValues, xmpValues) {
   const exifTags = pickValidTags(exifValues, CAPTURE_TAGS);
-  const xmpValues = readXmpValues(xmpBytes);
   // A UTC offset from XMP is only right for the date that it came with.
   const hasOtherDate =
     exifTags.DateTimeOriginal &&
@@ -44,14 +43,17 @@ function readCaptureTags(exifValues, xmpBytes) {
 /**
  * A photo's `metadata`: the display strings of `describeTags`, `location` in decimal degrees or null,
  * and `tags`, the valid allowed tags by name, for `writeMetadata`. An invalid tag is left out.
+ * `hasXmpLocation` reports coordinates in XMP, which no export keeps.
  */
 export function readMetadata(exifValues, xmpBytes) {
+  const xmpValues = readXmpValues(xmpBytes);
   const gpsTags = pickValidTags(exifValues, GPS_TAGS);
   const location = getLocation(gpsTags);
   const tags = {
     ...pickValidTags(exifValues, IMAGE_TAGS),
-    ...readCaptureTags(exifValues, xmpBytes),
+    ...readCaptureTags(exifValues, xmpValues),
     ...(location && gpsTags),
   };
-  return { ...describeTags(tags), location, tags };
+  const hasXmpLocation = Boolean(xmpValues.GPSLatitude);
+  return { ...describeTags(tags), location, hasXmpLocation, tags };
 }

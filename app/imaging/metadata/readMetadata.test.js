@@ -141,3 +141,14 @@ describe("damaged EXIF", () => {
     expect((await readPhotoMetadata({ exif })).takenAt).toBeNull();
   });
 });
+
+it("reports coordinates in XMP without making them exportable", async () => {
+  const { location, hasXmpLocation, tags } = await readPhotoMetadata({
+    xmp: createXmp('exif:GPSLatitude="48,51.504N"'),
+  });
+  expect({ location, hasXmpLocation, tags }).toEqual({
+    location: null,
+    hasXmpLocation: true,
+    tags: {},
+  });
+});

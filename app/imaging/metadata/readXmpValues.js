@@ -26,7 +26,7 @@ function convertDate(xmpDate = "") {
   };
 }
 
-/** The capture date and lens under their EXIF names. Some editors keep these in XMP only. */
+/** The capture date, lens and latitude under their EXIF names. Some editors keep these in XMP only. */
 export function readXmpValues(xmpBytes) {
   if (!xmpBytes) return {};
   const xmpText = strFromU8(xmpBytes.subarray(0, MAX_SEARCHED_BYTES), true);
@@ -35,5 +35,6 @@ export function readXmpValues(xmpBytes) {
       findProperty(xmpText, ["exif:DateTimeOriginal", "photoshop:DateCreated"]),
     ),
     LensModel: findProperty(xmpText, ["exifEX:LensModel", "aux:Lens"]),
+    GPSLatitude: findProperty(xmpText, ["exif:GPSLatitude"]),
   };
 }
