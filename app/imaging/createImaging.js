@@ -1,11 +1,13 @@
+import { createSharingCodec } from "./decode/createSharingCodec";
 import { disposePicture, loadPicture } from "./decode/loadPicture";
 import { exportSession } from "./export/exportSession";
 import { writeThumbnail } from "./export/writeThumbnail";
 import { importPhoto, readPhoto } from "./intake";
 import { importLogo, loadLogo } from "./logos";
 
-/** Everything that stores and screens do with pixels. docs/imaging.md describes the codec and runner in `services`. */
-export function createImaging(services) {
+/** Everything that stores and screens do with pixels. docs/imaging.md describes the codec and runner. */
+export function createImaging(baseServices) {
+  const services = { ...baseServices, codec: createSharingCodec(baseServices) };
   return {
     importPhoto: (incomingFile) => importPhoto(services.files, incomingFile),
     readPhoto: (path) => readPhoto(services.files, path),

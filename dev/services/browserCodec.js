@@ -1,7 +1,8 @@
 import { transfer } from "comlink";
-import { noop } from "es-toolkit";
+import { isEqual, noop } from "es-toolkit";
 
 import { AppError, ErrorCode } from "../../app/utils/errors";
+import { planFrame } from "./codec/planFrame";
 import { createWorkerClient } from "./workerClient";
 
 /**
@@ -32,15 +33,19 @@ export function createBrowserCodec(files, runner) {
 
   return {
     async decode(photo, request) {
+      const plan = planFrame(photo, request);
       const { buffer } = await files.readBytes(photo.path);
       const frame = await callWorker(
         "decode",
         transfer(buffer, [buffer]),
         photo,
-        request,
+        plan,
       );
       return {
-        colorProfile: frame.isSrgb ? null : photo.colorProfile,
+        colorProfile: plan.isSrgb ? null : photo.colorProfile,
+        pixelCount: photo.width * photo.height * plan.scale ** 2,
+        canServe: (otherRequest) =>
+          isEqual(planFrame(photo, otherRequest), plan),
         // Posting a VideoFrame shares its pixels.
         readRegion: (region) =>
           runner.run("readFrameRegion", { frame, photo, region }),

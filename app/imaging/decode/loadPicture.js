@@ -14,6 +14,11 @@ const PANORAMA_RATIO = 2;
 const MAX_PANORAMA_FACTOR = 2;
 // Halving needs no resampling, which is worth a copy that is this much smaller.
 const MAX_HALVING_LOSS = 0.1;
+// An editor's picture keeps its decode open for the save, if that takes at most 64 MB.
+const MAX_RETAINED_PIXELS = 16_000_000;
+
+// Beside the Picture and not in it, because a worklet cannot capture a source's functions.
+const retainedSourcesByImage = new WeakMap();
 
 function getWorkingSize(photo, longSide) {
   const photoLongSide = Math.max(photo.width, photo.height);
@@ -39,26 +44,11 @@ export function describePicture(photo, colorProfile) {
   };
 }
 
-/** Decodes the Picture that the screen draws. `longSide` is at most 2048, and doubles for a long panorama. */
-export async function loadPicture(
-  { codec, runner, skia },
-  photo,
-  longSide = WORKING_LONG_SIDE,
+async function createPicture(
+  { runner, skia },
+  { photo, source, region, longSide },
 ) {
-  // Every size starts from the same decode, so that the editor and a batch find the same subject.
-  const bounds = getSizeRect(photo);
-  const region = {
-    rect: bounds,
-    bounds,
-    size: getWorkingSize(photo, WORKING_LONG_SIDE),
-  };
-  const source = await codec.decode(photo, {
-    bounds,
-    reduction: getReduction(region),
-    isDraft: true,
-  });
-  const image = await source.readRegion(region).finally(source.close);
-
+  const image = await source.readRegion(region);
   const { workingCopy, saliencyInput, backdrop } = await runner.run(
     "preparePicture",
     {
@@ -82,7 +72,41 @@ export async function loadPicture(
   };
 }
 
+/** Decodes the Picture that the screen draws. `longSide` is at most 2048, and doubles for a long panorama. */
+export async function loadPicture(
+  services,
+  photo,
+  longSide = WORKING_LONG_SIDE,
+) {
+  // Every size starts from the same decode, so that the editor and a batch find the same subject.
+  const bounds = getSizeRect(photo);
+  const size = getWorkingSize(photo, WORKING_LONG_SIDE);
+  const region = { rect: bounds, bounds, size };
+  const source = await services.codec.decode(photo, {
+    bounds,
+    reduction: getReduction(region),
+    isDraft: true,
+  });
+  let isRetained = false;
+  try {
+    const picture = await createPicture(services, {
+      photo,
+      source,
+      region,
+      longSide,
+    });
+    isRetained =
+      longSide === WORKING_LONG_SIDE &&
+      source.pixelCount <= MAX_RETAINED_PIXELS;
+    if (isRetained) retainedSourcesByImage.set(picture.image, source);
+    return picture;
+  } finally {
+    if (!isRetained) source.close();
+  }
+}
+
 export function disposePicture(picture) {
+  retainedSourcesByImage.get(picture.image)?.close();
   picture.image.dispose();
   picture.backdrop.dispose();
 }

@@ -1,30 +1,51 @@
+import { isEqual } from "es-toolkit";
+
 import { AppError, ErrorCode } from "../../utils/errors";
 import { probeImage } from "../formats/probeImage";
 import { removeColorProfile } from "../formats/removeColorProfile";
 import {
+  clampRect,
   getRelativeRect,
   getSizeRect,
   resizeRect,
   roundRectOutward,
+  scaleRect,
 } from "../rects";
 import { getOrientationMatrix, hideOrientation } from "./orientation";
 import { planTranscode } from "./planTranscode";
 
-/** A file that Skia can decode: `rect` of it holds `request.bounds` of the photo at `decodedSize`. */
+const JPEG_MCU_SIDE = 16;
+
+/** `bounds` in a copy of `decodedSize`, grown to whole JPEG blocks so that its pixels do not depend on the crop. */
+function getTranscodedRect(bounds, photo, decodedSize) {
+  const rect = resizeRect(bounds, photo, decodedSize);
+  const mcuRect = roundRectOutward(
+    scaleRect(rect, 1 / JPEG_MCU_SIDE, 1 / JPEG_MCU_SIDE),
+    1,
+  );
+  return clampRect(
+    scaleRect(mcuRect, JPEG_MCU_SIDE, JPEG_MCU_SIDE),
+    getSizeRect(decodedSize),
+  );
+}
+
+/** A file that Skia can decode: `rect` of it holds the photo at `decodedSize`, from `origin` on. */
 async function readDecodableFile({ files, transcode }, photo, request) {
   const plan = planTranscode(photo, request);
   if (!plan) {
     const bytes = await files.readBytes(photo.path);
-    return { bytes, header: photo, decodedSize: photo, rect: request.bounds };
+    const rect = request.bounds;
+    return { bytes, header: photo, decodedSize: photo, rect, origin: rect };
   }
+  const getCropRect = (size) => getTranscodedRect(request.bounds, photo, size);
   const { bytes, decodedSize } = await transcode(photo.path, {
     ...plan,
-    getCropRect: (size) =>
-      roundRectOutward(resizeRect(request.bounds, photo, size)),
+    getCropRect,
   });
   // The system promises no color space: iOS keeps Display P3 and Android converts to sRGB.
   const header = probeImage(bytes);
-  return { bytes, header, decodedSize, rect: getSizeRect(header) };
+  const origin = getCropRect(decodedSize);
+  return { bytes, header, decodedSize, rect: getSizeRect(header), origin };
 }
 
 /**
@@ -36,7 +57,7 @@ export async function decodeWithSkia(
   photo,
   request,
 ) {
-  const { bytes, header, decodedSize, rect } = await readDecodableFile(
+  const { bytes, header, decodedSize, rect, origin } = await readDecodableFile(
     { files, transcode },
     photo,
     request,
@@ -53,13 +74,16 @@ export async function decodeWithSkia(
       `Skia cannot decode path=${photo.path}`,
     );
 
-  const origin = roundRectOutward(
-    resizeRect(request.bounds, photo, decodedSize),
-  );
   const toImageRect = (sourceRect) =>
     getRelativeRect(resizeRect(sourceRect, photo, decodedSize), origin);
   return {
     colorProfile: header.colorProfile,
+    pixelCount: rect.width * rect.height,
+    canServe: (otherRequest) =>
+      isEqual(
+        planTranscode(photo, otherRequest),
+        planTranscode(photo, request),
+      ),
     readRegion: (region) =>
       runner.run("resampleRegion", {
         image,

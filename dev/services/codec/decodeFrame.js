@@ -1,18 +1,10 @@
-// A Frame is { videoFrame, scale, orientation, isSrgb }: the decoded pixels, their size relative to
-// the photo's, the EXIF orientation that they still need, and whether reading converts them to sRGB.
+// A Frame is { videoFrame, scale, orientation }: the decoded pixels, their size relative to
+// the photo's, and the EXIF orientation that they still need.
 import {
   hideOrientation,
   orientSize,
 } from "../../../app/imaging/decode/orientation";
-import { getDecoderDivisor } from "../../../app/imaging/decode/planTranscode";
 import { decodeHeic } from "./decodeHeic";
-
-const MAX_JPEG_DIVISOR = 8;
-
-function getDecodeScale(photo, request) {
-  if (photo.format !== "jpeg") return 1;
-  return 1 / Math.min(getDecoderDivisor(request), MAX_JPEG_DIVISOR);
-}
 
 async function decodeAtScale(buffer, photo, scale, colorSpaceConversion) {
   const storedSize = orientSize(photo, photo.orientation);
@@ -40,17 +32,16 @@ async function decodeJpegExactly(buffer, colorSpaceConversion) {
   return videoFrame;
 }
 
-async function decodeWithBrowser(buffer, photo, request) {
-  const isSrgb =
-    photo.needsDecoderConversion ||
-    Boolean(request.prefersSrgb && photo.colorProfile?.isWideGamut);
+async function decodeWithBrowser(
+  buffer,
+  photo,
+  { scale, isSrgb, needsExactJpeg },
+) {
   const colorSpaceConversion = isSrgb ? "default" : "none";
-  const scale = getDecodeScale(photo, request);
-  const videoFrame =
-    request.isLossless && photo.format === "jpeg" && scale === 1
-      ? await decodeJpegExactly(buffer, colorSpaceConversion)
-      : await decodeAtScale(buffer, photo, scale, colorSpaceConversion);
-  return { videoFrame, scale, orientation: photo.orientation, isSrgb };
+  const videoFrame = needsExactJpeg
+    ? await decodeJpegExactly(buffer, colorSpaceConversion)
+    : await decodeAtScale(buffer, photo, scale, colorSpaceConversion);
+  return { videoFrame, scale, orientation: photo.orientation };
 }
 
 async function decodeWithLibheif(buffer, photo) {
@@ -62,11 +53,11 @@ async function decodeWithLibheif(buffer, photo) {
     timestamp: 0,
     transfer: [data.buffer],
   });
-  return { videoFrame, scale: 1, orientation: 1, isSrgb: false };
+  return { videoFrame, scale: 1, orientation: 1 };
 }
 
-export function decodeFrame(buffer, photo, request) {
+export function decodeFrame(buffer, photo, plan) {
   return photo.format === "heic"
     ? decodeWithLibheif(buffer, photo)
-    : decodeWithBrowser(buffer, photo, request);
+    : decodeWithBrowser(buffer, photo, plan);
 }
