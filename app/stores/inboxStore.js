@@ -22,12 +22,12 @@ export function countInboxItems({ queuedFiles, photos, failures }) {
 /** Photos that arrived by share and wait for Edit or Batch. A later share adds to them, so none is lost. */
 export function createInboxStore({ services, imaging, stores }) {
   async function renderThumbnail(photo, longSide) {
-    const scale = longSide / Math.max(photo.width, photo.height);
-    const size = {
-      width: Math.ceil(photo.width * scale),
-      height: Math.ceil(photo.height * scale),
-    };
     const picture = await imaging.loadPicture(photo, longSide);
+    // At the picture's own size, drawing it needs no resampling on this thread.
+    const size = {
+      width: picture.image.width(),
+      height: picture.image.height(),
+    };
     try {
       return renderDataUri(services.skia, picture, createSession(photo), size);
     } finally {

@@ -2,9 +2,9 @@
 export async function downloadFile(files, path) {
   const name = path.split("/").at(-1);
   const type = name.endsWith(".png") ? "image/png" : "image/jpeg";
-  const uri = URL.createObjectURL(
-    new Blob([await files.readBytes(path)], { type }),
-  );
+  // Stays a Blob throughout, so a large file is never copied on the UI thread.
+  const response = await fetch(await files.getUri(path));
+  const uri = URL.createObjectURL(new Blob([await response.blob()], { type }));
 
   const link = document.createElement("a");
   link.href = uri;
