@@ -3,7 +3,7 @@ import { compact, difference, uniq } from "es-toolkit";
 // Files here stay while a store refers to them.
 const RETAINED_DIRECTORIES = ["photos", "logos", "cache/thumbnails"];
 // Files here never outlive a launch.
-const EXPORT_DIRECTORY = "cache/exports";
+const TEMPORARY_DIRECTORIES = ["cache/exports", "cache/decodes"];
 
 export function listSessionPaths(session) {
   return compact([session.sourceUri, session.watermark.logoPath]);
@@ -69,7 +69,7 @@ export function createFileRetention({ services, stores }) {
       ...RETAINED_DIRECTORIES.map((directory) =>
         sweepDirectory(directory, hasUnreadableData),
       ),
-      files.deletePath(EXPORT_DIRECTORY),
+      ...TEMPORARY_DIRECTORIES.map((directory) => files.deletePath(directory)),
       hasPendingFiles ? null : files.deleteIncomingCopies(),
     ]);
   }

@@ -47,6 +47,16 @@ test("HEIC bytes named .jpg open and save", async ({ page }) => {
   );
 });
 
+test("magenta ink in a CMYK JPEG with no profile saves as it would print", async ({
+  page,
+}) => {
+  const printedMagenta = [236, 0, 140];
+  const rgbBytes = await createSolidPhoto({ color: printedMagenta });
+  await openPhoto(page, await sharp(rgbBytes).toColorspace("cmyk").toBuffer());
+
+  await expectColorAt(await savePhoto(page), [8, 8], printedMagenta, 30);
+});
+
 test("a PNG holds exactly the decoded pixels of a mirrored JPEG", async ({
   page,
 }) => {

@@ -1,5 +1,7 @@
 import { once } from "es-toolkit";
 
+import { decodePhoto } from "./decodePhoto";
+
 /**
  * Wraps `codec` so that a save reuses the decode behind an open picture, when a new decode would give
  * the same pixels. A source is closed when its last user closes it.
@@ -26,7 +28,7 @@ export function createSharingCodec({ codec, files }) {
     );
     if (hasFile && sharedEntry) return acquireSource(sharedEntry);
 
-    const source = await codec.decode(photo, request);
+    const source = await decodePhoto({ codec, files }, photo, request);
     const entry = { path: photo.path, source, userCount: 0 };
     // Only a picture's decode is sure to cover the whole photo.
     if (request.isDraft) sharedEntries.add(entry);

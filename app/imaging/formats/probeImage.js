@@ -68,6 +68,7 @@ export function probeImage(bytes) {
     blockGrid: hasBlockGrid ? getBlockGrid(mcuSize, size, orientation) : null,
     colorProfile: readColorProfile(container),
     needsDecoderConversion,
+    isUntaggedCmyk: colorModel === "cmyk" && !container.iccBytes,
     metadata: readMetadata(exifValues, container.xmpBytes),
   };
 }

@@ -32,6 +32,15 @@ function listImageParts(bytes) {
   });
 }
 
+/** Adds a profile, directly after SOI, to a JPEG that has none. */
+export function insertJpegProfile(bytes, iccBytes) {
+  return concatBytes([
+    bytes.subarray(0, 2),
+    ...encodeIccSegments(iccBytes),
+    bytes.subarray(2),
+  ]);
+}
+
 /** Rebuilds a complete YCbCr or gray JPEG with only the given blocks, and nothing after EOI. */
 export function replaceJpegMetadata(bytes, { exifBytes, iccBytes }) {
   return concatBytes([
