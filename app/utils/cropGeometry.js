@@ -16,7 +16,7 @@ export function getCropBox({ cropRect, sourceWidth, sourceHeight }) {
 }
 
 /** The width / height that the crop must have on the upright source. */
-export function getCropRatio(session) {
+function getCropRatio(session) {
   "worklet";
   if (session.presetId === "free") {
     const box = getCropBox(session);

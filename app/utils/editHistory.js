@@ -1,6 +1,6 @@
 // A history is `{ session, undoStack, redoStack }`. The top of each stack is its last element.
 
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 export function recordEdit({ session, undoStack }, editedSession) {
   return {

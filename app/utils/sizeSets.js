@@ -7,7 +7,7 @@ import { cropToSubject, selectPreset } from "./sessionEdits";
 const SIZE_FIELDS = ["presetId", "cropRect", "isCropPlaced", "padMode"];
 
 /** The standalone session of one entry of `session.extraSizes`. */
-export function getSizeSession(session, size) {
+function getSizeSession(session, size) {
   const sizeSession = { ...session, ...size, slideCount: 1, extraSizes: [] };
   if (size.isCropPlaced)
     return snapCropToPixels(setCropBox(sizeSession, getCropBox(sizeSession)));

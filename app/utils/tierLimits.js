@@ -4,10 +4,10 @@ import { findPreset } from "./presets";
 import { listOutputSessions, listPresetIds } from "./sizeSets";
 
 // What phones call 12 MP ranges from 4032×3024 to 4096×3072.
-export const MAX_FREE_SOURCE_PIXELS = 12_600_000;
+const MAX_FREE_SOURCE_PIXELS = 12_600_000;
 export const MAX_SOURCE_PIXELS = 250_000_000;
 export const MAX_SOURCE_BYTES = 200_000_000;
-export const MAX_CANVAS_PIXELS = 120_000_000;
+const MAX_CANVAS_PIXELS = 120_000_000;
 export const MAX_BATCH_SIZE = 50;
 // libjpeg's limit on either side.
 const MAX_JPEG_SIDE = 65_500;

@@ -8,7 +8,7 @@ const IMAGE_CHUNK_TYPES = ["IHDR", "PLTE", "tRNS", "IDAT", "IEND"];
 // The profile's name, its terminator, and compression method 0.
 const ICC_CHUNK_PREFIX = "ICC profile\0\0";
 
-export function encodePngChunk(type, ...parts) {
+function encodePngChunk(type, ...parts) {
   const typeAndData = concatBytes([encodeAscii(type), ...parts]);
   return concatBytes([
     encodeInteger(typeAndData.length - type.length, 4),
