@@ -168,9 +168,3 @@ export const MOCKUPS_BY_TAB = {
     },
   ],
 };
-
-const MOCKUPS = Object.values(MOCKUPS_BY_TAB).flat();
-
-export function findMockup(mockupId) {
-  return MOCKUPS.find((mockup) => mockup.id === mockupId);
-}

@@ -1,4 +1,5 @@
-import { MOCKUPS_BY_TAB, findMockup } from "./mockupCatalog";
+import { findMockup } from "../../../test/helpers/findMockup";
+import { MOCKUPS_BY_TAB } from "./mockupCatalog";
 import { describeMockupLoss, getMockupCrop, getStripRect } from "./mockupCrop";
 import { computeMockupLayout } from "./mockupLayout";
 

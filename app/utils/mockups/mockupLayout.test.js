@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { getPresetRatio } from "../presets";
 import { getSafeZones } from "../safeZones";
-import { MOCKUPS_BY_TAB, findMockup } from "./mockupCatalog";
+import { findMockup } from "../../../test/helpers/findMockup";
+import { MOCKUPS_BY_TAB } from "./mockupCatalog";
 import { computeMockupLayout } from "./mockupLayout";
 import { SCREEN_WIDTH } from "./mockupScreen";
 import { getBottom, getCenter, getRight, normalizeRect } from "./rects";

@@ -1,5 +1,6 @@
 import { createSession } from "../session";
-import { MOCKUPS_BY_TAB, findMockup } from "./mockupCatalog";
+import { findMockup } from "../../../test/helpers/findMockup";
+import { MOCKUPS_BY_TAB } from "./mockupCatalog";
 import {
   orderMockups,
   getSlideRatio,
