@@ -162,7 +162,9 @@ test("React does not render during a pinch", async ({ page }) => {
 test("React does not render during the drag of a dial", async ({ page }) => {
   await openPanel(page, "Colour");
   const dial = getControl(page, "slider", "Contrast");
+  // The Colour button renders when it loses the pointer and the focus, so both move first.
   await dial.hover();
+  await dial.focus();
   const start = getBoxPoint(await dial.boundingBox());
 
   expect(
