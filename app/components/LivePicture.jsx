@@ -4,8 +4,7 @@ import { isSharedValue, useDerivedValue } from "react-native-reanimated";
 
 import { useServices } from "../context/AppContext";
 import { recordLiveFrame } from "../imaging/render/recordLiveFrame";
-
-const FULL_RECT = { x: 0, y: 0, w: 1, h: 1 };
+import { FULL_RECT } from "../utils/normalizedRect";
 
 /** The rect that the whole canvas occupies when its normalized `visibleRect` fills the view. */
 function getWholeCanvasRect(visibleRect, viewWidth, viewHeight) {

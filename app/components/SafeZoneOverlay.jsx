@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { colors } from "../theme";
-import { denormalizeRect } from "../utils/mockups/rects";
+import { denormalizeRect } from "../utils/normalizedRect";
 import { getSafeZones } from "../utils/safeZones";
 import styles from "./SafeZoneOverlay.styles";
 

@@ -1,7 +1,6 @@
 import { PRESETS } from "./presets";
 import { SAFE_ZONE_CATALOG } from "./safeZoneCatalog";
-
-const FULL_RECT = { x: 0, y: 0, w: 1, h: 1 };
+import { FULL_RECT, normalizeRect } from "./normalizedRect";
 
 const AVATAR_SAFE_ZONES = {
   visibleRegion: { shape: "circle", rect: FULL_RECT },
@@ -15,19 +14,10 @@ const AVATAR_SAFE_ZONES = {
   },
 };
 
-function normalizeRect({ x, y, width, height }, preset) {
-  return {
-    x: x / preset.targetWidth,
-    y: y / preset.targetHeight,
-    w: width / preset.targetWidth,
-    h: height / preset.targetHeight,
-  };
-}
-
-function getInsetRect({ top = 0, bottom = 0, left = 0, right = 0 }, preset) {
-  const width = preset.targetWidth - left - right;
-  const height = preset.targetHeight - top - bottom;
-  return normalizeRect({ x: left, y: top, width, height }, preset);
+function getInsetRect({ top = 0, bottom = 0, left = 0, right = 0 }, bounds) {
+  const width = bounds.width - left - right;
+  const height = bounds.height - top - bottom;
+  return normalizeRect({ x: left, y: top, width, height }, bounds);
 }
 
 function createSafeZones(preset) {
@@ -35,20 +25,26 @@ function createSafeZones(preset) {
   if (!SAFE_ZONE_CATALOG[preset.id]) return null;
 
   const { margins = {}, avatar, badge } = SAFE_ZONE_CATALOG[preset.id];
+  const bounds = {
+    x: 0,
+    y: 0,
+    width: preset.targetWidth,
+    height: preset.targetHeight,
+  };
   const obstacles = [];
   const safeMargins = { ...margins };
   if (avatar) {
-    obstacles.push({ shape: "circle", rect: normalizeRect(avatar, preset) });
+    obstacles.push({ shape: "circle", rect: normalizeRect(avatar, bounds) });
     safeMargins.left = avatar.x + avatar.width;
   }
   if (badge) {
-    obstacles.push({ shape: "rect", rect: normalizeRect(badge, preset) });
+    obstacles.push({ shape: "rect", rect: normalizeRect(badge, bounds) });
     safeMargins.bottom = preset.targetHeight - badge.y;
   }
   return {
-    visibleRegion: { shape: "rect", rect: getInsetRect(margins, preset) },
+    visibleRegion: { shape: "rect", rect: getInsetRect(margins, bounds) },
     obstacles,
-    safeArea: getInsetRect(safeMargins, preset),
+    safeArea: getInsetRect(safeMargins, bounds),
   };
 }
 

@@ -1,4 +1,5 @@
 import { nanoid } from "nanoid/non-secure";
+import { FULL_RECT } from "./normalizedRect";
 
 export const MAX_WATERMARK_LENGTH = 80;
 export const MAX_SLIDE_COUNT = 10;
@@ -56,7 +57,7 @@ export function createSession(photo, preferences = {}) {
     customRatio: { ratioW: 3, ratioH: 2 },
     slideCount: 1,
     extraSizes: [],
-    cropRect: { x: 0, y: 0, w: 1, h: 1 },
+    cropRect: FULL_RECT,
     isCropPlaced: false,
     rotation: 0,
     straighten: 0,

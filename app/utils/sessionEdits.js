@@ -3,6 +3,7 @@ import { getLockedRatio } from "./aspectRatio";
 import { getMaxCropSize, resizeCrop, setCropBox } from "./cropGeometry";
 import { getCropFraction, snapCropToPixels } from "./pixelCrop";
 import { findSubjectCenter } from "./subjectCrop";
+import { FULL_RECT } from "./normalizedRect";
 
 const DEFAULT_CAROUSEL_PRESET_ID = "instagram-portrait";
 
@@ -23,10 +24,7 @@ export function cropToSubject(session, saliencyMap = null) {
 }
 
 export function resetCrop(session, saliencyMap) {
-  return cropToSubject(
-    { ...session, cropRect: { x: 0, y: 0, w: 1, h: 1 } },
-    saliencyMap,
-  );
+  return cropToSubject({ ...session, cropRect: FULL_RECT }, saliencyMap);
 }
 
 /** Applies `changes` to the frame. A crop that the user positioned keeps its center and zoom. */

@@ -7,6 +7,7 @@ import {
   computeSaliencyMap,
   SALIENCY_INPUT_SIDE,
 } from "../saliency/computeSaliencyMap";
+import { FULL_RECT } from "../../utils/normalizedRect";
 
 const WORKING_LONG_SIDE = 2048;
 // A panorama gets a longer copy, or a crop of it would be a blur. Twice 2048 is the texture limit of old GPUs.
@@ -36,7 +37,7 @@ function getWorkingSize(photo, longSide) {
 /** The fields of a Picture that are plain data. Worklets copy them, so they hold nothing that drawing does not read. */
 export function describePicture(photo, colorProfile) {
   return {
-    region: { x: 0, y: 0, w: 1, h: 1 },
+    region: FULL_RECT,
     hasAlpha: photo.hasAlpha,
     colorProfile: colorProfile && omit(colorProfile, ["iccBytes"]),
     keepsColorProfile: false,

@@ -12,7 +12,7 @@ import {
   scaleSize,
   transformRect,
 } from "../rects";
-import { invertMatrix } from "../render/matrix";
+import { invertMatrix } from "../matrix";
 
 // The upper limit bounds each runtime's memory. Below the lower one, a job's setup costs more than it saves.
 const MAX_TILE_PIXELS = 1_200_000;

@@ -1,20 +1,16 @@
+import { normalizeRect } from "../../utils/normalizedRect";
 import { getOutputSize, getSlideSize } from "../../utils/outputSize";
-import { getRelativeRect } from "../rects";
+import { getRelativeRect, getSizeRect } from "../rects";
 import { getTileRegion, splitIntoTiles } from "./planTiles";
 import { processConcurrently } from "./processConcurrently";
-
-function normalizeRect({ x, y, width, height }, { sourceWidth, sourceHeight }) {
-  return {
-    x: x / sourceWidth,
-    y: y / sourceHeight,
-    w: width / sourceWidth,
-    h: height / sourceHeight,
-  };
-}
 
 /** Draws one file of `session` into `encoder`, tile by tile. Slides are rects of one canvas, so they join exactly. */
 export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
   const slideSize = getSlideSize(session);
+  const sourceRect = getSizeRect({
+    width: session.sourceWidth,
+    height: session.sourceHeight,
+  });
   const slideRect = { ...slideSize, x: slideIndex * slideSize.width, y: 0 };
 
   async function drawTile(tileRect) {
@@ -23,7 +19,7 @@ export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
       image: await scene.source.readRegion(region),
       picture: {
         ...scene.picture,
-        region: normalizeRect(region.rect, session),
+        region: normalizeRect(region.rect, sourceRect),
       },
       assets: scene.assets,
       session,

@@ -8,7 +8,7 @@ import {
   isColorActive,
   isWatermarkActive,
 } from "../../utils/session";
-import { invertMatrix, transformVector } from "../render/matrix";
+import { invertMatrix, transformVector } from "../matrix";
 
 function changesOnlyGeometry(photo, session) {
   const cropSize = rotateSize(getPixelCrop(session), session.rotation);

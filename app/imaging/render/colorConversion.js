@@ -1,7 +1,7 @@
 // Native surfaces have no color space, so Skia converts nothing there. Images therefore arrive
 // untagged and every conversion is explicit: { sourceTransfer, matrix, targetTransfer }.
 import { SRGB_TRANSFER } from "../formats/color/transferCurves";
-import { invertMatrix, transformVector } from "./matrix";
+import { invertMatrix, transformVector } from "../matrix";
 
 /** The conversion from the picture's image to the canvas, or null when none is needed. */
 export function getPhotoConversion({ colorProfile, keepsColorProfile }) {

@@ -4,12 +4,12 @@ import { getColorMatrix } from "./colorMatrix";
 import { createLinearShader, drawImage } from "./drawImage";
 import { createFillPaint, WHITE } from "./fillPaint";
 import { createImagePaint } from "./imagePaint";
-import { getImageToRectMatrix, multiplyMatrices } from "./matrix";
+import { getImageToRectMatrix, multiplyMatrices } from "../matrix";
 import { withResources } from "./resourceScope";
 import { ClipOp, MipmapMode } from "./skiaEnums";
+import { FULL_RECT } from "../../utils/normalizedRect";
 
 const UNCROPPED_OPACITY = 0.32;
-const WHOLE_SOURCE = { x: 0, y: 0, w: 1, h: 1 };
 
 function getColorEffects({ picture, session }) {
   "worklet";
@@ -54,7 +54,7 @@ function getCoverRect({ photoRect, windowRect }) {
 function drawBackdrop(context) {
   "worklet";
   const { canvas, picture, session, layout, track } = context;
-  const backdrop = { image: picture.backdrop, region: WHOLE_SOURCE };
+  const backdrop = { image: picture.backdrop, region: FULL_RECT };
   const shader = track(createLinearShader(backdrop.image, MipmapMode.None));
   canvas.save();
   canvas.clipRect(layout.windowRect, ClipOp.Intersect, false);

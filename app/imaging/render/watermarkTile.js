@@ -3,7 +3,7 @@ import { getOverlayConversion } from "./colorConversion";
 import { createLinearShader } from "./drawImage";
 import { createFillPaint, getContrastingColor } from "./fillPaint";
 import { createImagePaint } from "./imagePaint";
-import { getImageToRectMatrix } from "./matrix";
+import { getImageToRectMatrix } from "../matrix";
 import { BlurStyle, MipmapMode } from "./skiaEnums";
 import { createTextLine, drawTextLine, SHAPING_FONT_SIZE } from "./textLine";
 

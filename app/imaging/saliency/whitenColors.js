@@ -1,3 +1,4 @@
+import { multiplyMatrices } from "../matrix";
 import { createPlane, getPlaneMean } from "./planes";
 
 // An exponent under 1 lifts shadows, where a dark subject's detail would otherwise count for little.
@@ -13,30 +14,24 @@ const ITERATION_COUNT = 16;
 const AXES = [0, 1, 2];
 
 function createMatrix(getEntry) {
-  return AXES.map((row) => AXES.map((column) => getEntry(row, column)));
-}
-
-function multiplyMatrices(left, right) {
-  return createMatrix((row, column) =>
-    AXES.reduce((sum, axis) => sum + left[row][axis] * right[axis][column], 0),
-  );
+  return AXES.flatMap((row) => AXES.map((column) => getEntry(row, column)));
 }
 
 /** The inverse square root of a symmetric positive-definite 3×3 matrix, by Newton-Schulz iteration. */
 function getInverseSquareRoot(matrix) {
   const identity = createMatrix((row, column) => Number(row === column));
-  const trace = matrix[0][0] + matrix[1][1] + matrix[2][2];
-  let root = createMatrix((row, column) => matrix[row][column] / trace);
+  const trace = matrix[0] + matrix[4] + matrix[8];
+  let root = matrix.map((value) => value / trace);
   let inverse = identity;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     const product = multiplyMatrices(inverse, root);
-    const correction = createMatrix(
-      (row, column) => (3 * identity[row][column] - product[row][column]) / 2,
+    const correction = product.map(
+      (value, index) => (3 * identity[index] - value) / 2,
     );
     root = multiplyMatrices(root, correction);
     inverse = multiplyMatrices(correction, inverse);
   }
-  return createMatrix((row, column) => inverse[row][column] / Math.sqrt(trace));
+  return inverse.map((value) => value / Math.sqrt(trace));
 }
 
 /** Lightness, red-green and yellow-blue planes. Transparent pixels become gray. */
@@ -80,15 +75,17 @@ function getCovariance(planes) {
  */
 export function whitenColors(rgbaBytes, size) {
   const planes = splitOpponentColors(rgbaBytes, size);
-  const [rowX, rowY, rowZ] = getInverseSquareRoot(getCovariance(planes));
+  const [xx, xy, xz, yx, yy, yz, zx, zy, zz] = getInverseSquareRoot(
+    getCovariance(planes),
+  );
   const [valuesX, valuesY, valuesZ] = planes.map(({ values }) => values);
   for (let index = 0; index < valuesX.length; index += 1) {
     const x = valuesX[index];
     const y = valuesY[index];
     const z = valuesZ[index];
-    valuesX[index] = rowX[0] * x + rowX[1] * y + rowX[2] * z;
-    valuesY[index] = rowY[0] * x + rowY[1] * y + rowY[2] * z;
-    valuesZ[index] = rowZ[0] * x + rowZ[1] * y + rowZ[2] * z;
+    valuesX[index] = xx * x + xy * y + xz * z;
+    valuesY[index] = yx * x + yy * y + yz * z;
+    valuesZ[index] = zx * x + zy * y + zz * z;
   }
   return planes;
 }

@@ -1,6 +1,7 @@
 import { round } from "es-toolkit";
 import { getSafeArea } from "../safeZones";
-import { denormalizeRect, intersectRects, normalizeRect } from "./rects";
+import { denormalizeRect, normalizeRect } from "../normalizedRect";
+import { intersectRects } from "./rects";
 
 /** The part of the picture that a mockup shows, normalized to the picture. */
 export function getMockupCrop({ pictureRect, mediaRect }) {

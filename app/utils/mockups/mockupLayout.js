@@ -2,13 +2,8 @@ import { clamp, fitRectInside } from "../math";
 import { getPresetRatio } from "../presets";
 import { getSafeZones } from "../safeZones";
 import { CONTENT_TOP, SCREEN_WIDTH, STATUS_BAR_HEIGHT } from "./mockupScreen";
-import {
-  centerRect,
-  createSquare,
-  denormalizeRect,
-  getBottom,
-  getCoverRect,
-} from "./rects";
+import { centerRect, createSquare, getBottom, getCoverRect } from "./rects";
+import { denormalizeRect } from "../normalizedRect";
 
 export const GRID_GAP = 1.5;
 export const MASONRY_GAP = 8;

@@ -5,7 +5,8 @@ import { findMockup } from "../../../test/helpers/findMockup";
 import { MOCKUPS_BY_TAB } from "./mockupCatalog";
 import { computeMockupLayout } from "./mockupLayout";
 import { SCREEN_WIDTH } from "./mockupScreen";
-import { getBottom, getCenter, getRight, normalizeRect } from "./rects";
+import { getBottom, getCenter, getRight } from "./rects";
+import { normalizeRect } from "../normalizedRect";
 
 function computeOwnLayout(mockupId) {
   const mockup = findMockup(mockupId);

@@ -9,7 +9,7 @@ import {
   scaleRect,
   transformRect,
 } from "../../../app/imaging/rects";
-import { invertMatrix } from "../../../app/imaging/render/matrix";
+import { invertMatrix } from "../../../app/imaging/matrix";
 import { AlphaType } from "../../../app/imaging/render/skiaEnums";
 import { halvePixels, resizePixels } from "./resizePixels";
 

@@ -1,4 +1,5 @@
 // Matrices are 3×3 and row-major. XYZ is relative to D50 (Bradford-adapted), as in ICC profiles.
+import { multiplyMatrices } from "../../matrix";
 
 // prettier-ignore
 export const SRGB_TO_XYZ = [
@@ -34,15 +35,7 @@ const SRGB_TOLERANCE = 0.005;
 const MAX_WHITE_ERROR = 0.1;
 
 export function getMatrixToLinearSrgb(toXyz) {
-  return IDENTITY.map((_, index) => {
-    const column = index % 3;
-    const rowStart = index - column;
-    return (
-      XYZ_TO_SRGB[rowStart] * toXyz[column] +
-      XYZ_TO_SRGB[rowStart + 1] * toXyz[column + 3] +
-      XYZ_TO_SRGB[rowStart + 2] * toXyz[column + 6]
-    );
-  });
+  return multiplyMatrices(XYZ_TO_SRGB, toXyz);
 }
 
 export function isSrgbGamut(toLinearSrgb) {
