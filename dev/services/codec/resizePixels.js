@@ -9,11 +9,14 @@ const ALTERNATE_CHANNELS_MASK = 0x00ff00ff;
 const WEIGHT_BITS = 7;
 const WEIGHT_TOTAL = 1 << WEIGHT_BITS;
 const OVERSHOOT = 128;
-const INITIAL_SUMS = (OVERSHOOT + 0.5) * WEIGHT_TOTAL * 0x00010001;
+const BOTH_HALVES = 0x00010001;
+const ROUNDING_SUMS = (WEIGHT_TOTAL / 2) * BOTH_HALVES;
+const OUT_OF_RANGE_MASK = (0x8000 * BOTH_HALVES) | 0;
 const CLAMPED_VALUES = Uint8ClampedArray.from(
   { length: 512 },
   (_, index) => index - OVERSHOOT,
 );
+const TAP_GROUP_SIZE = 4;
 
 /** Keys' cubic convolution kernel. */
 function getKernelWeight(distance) {
@@ -31,7 +34,8 @@ function createFilter({ start, length, inputLength, outputLength }) {
     Math.round(2 * FILTER_RADIUS * kernelScale),
   );
   const firstIndexes = new Int32Array(outputLength);
-  const weights = new Int32Array(outputLength * tapCount);
+  const weightCount = TAP_GROUP_SIZE * Math.ceil(tapCount / TAP_GROUP_SIZE);
+  const weights = new Int32Array(outputLength * weightCount);
   const runningSums = new Float64Array(tapCount + 1);
 
   for (let index = 0; index < outputLength; index += 1) {
@@ -49,50 +53,92 @@ function createFilter({ start, length, inputLength, outputLength }) {
     // Rounding the running sums, and not each weight, keeps the total exact.
     const scale = WEIGHT_TOTAL / runningSums[tapCount];
     for (let tap = 0; tap < tapCount; tap += 1) {
-      weights[index * tapCount + tap] =
+      weights[index * weightCount + tap] =
         Math.round(runningSums[tap + 1] * scale) -
         Math.round(runningSums[tap] * scale);
     }
   }
-  return { firstIndexes, weights, tapCount, inputLength, outputLength };
+  return { firstIndexes, weights, weightCount, outputLength };
 }
 
 function clampChannelPair(sums) {
+  const raisedSums = sums + OVERSHOOT * WEIGHT_TOTAL * BOTH_HALVES;
   return (
-    CLAMPED_VALUES[(sums & 0xffff) >>> WEIGHT_BITS] |
-    (CLAMPED_VALUES[sums >>> (16 + WEIGHT_BITS)] << 16)
+    CLAMPED_VALUES[(raisedSums & 0xffff) >>> WEIGHT_BITS] |
+    (CLAMPED_VALUES[raisedSums >>> (16 + WEIGHT_BITS)] << 16)
   );
 }
 
-/** Filters each row of `input` and writes it as a column, so that two calls filter both axes. */
+function packPixel(redBlue, greenAlpha) {
+  if ((redBlue | greenAlpha) & OUT_OF_RANGE_MASK)
+    return clampChannelPair(redBlue) | (clampChannelPair(greenAlpha) << 8);
+  return (
+    ((redBlue >> WEIGHT_BITS) & ALTERNATE_CHANNELS_MASK) |
+    (((greenAlpha >> WEIGHT_BITS) & ALTERNATE_CHANNELS_MASK) << 8)
+  );
+}
+
+/** Adds four rows of `input` from `rowIndex` on, each times its weight, to `sums`: two integers a pixel. */
+function addWeightedRows(sums, input, rowIndex, weights, weightIndex) {
+  const { imul, min } = Math;
+  const mask = ALTERNATE_CHANNELS_MASK;
+  const width = sums.length >> 1;
+  // A row past the end only pads the group, and has no weight.
+  const lastStart = input.length - width;
+  const startA = rowIndex * width;
+  const startB = min(startA + width, lastStart) | 0;
+  const startC = min(startB + width, lastStart) | 0;
+  const startD = min(startC + width, lastStart) | 0;
+  const weightA = weights[weightIndex];
+  const weightB = weights[weightIndex + 1];
+  const weightC = weights[weightIndex + 2];
+  const weightD = weights[weightIndex + 3];
+  for (let x = 0; x < width; x += 1) {
+    const a = input[startA + x];
+    const b = input[startB + x];
+    const c = input[startC + x];
+    const d = input[startD + x];
+    sums[2 * x] +=
+      imul(a & mask, weightA) +
+      imul(b & mask, weightB) +
+      imul(c & mask, weightC) +
+      imul(d & mask, weightD);
+    sums[2 * x + 1] +=
+      imul((a >> 8) & mask, weightA) +
+      imul((b >> 8) & mask, weightB) +
+      imul((c >> 8) & mask, weightC) +
+      imul((d >> 8) & mask, weightD);
+  }
+}
+
+function writeColumn(output, outputWidth, columnIndex, sums) {
+  let offset = columnIndex;
+  for (let index = 0; index < sums.length; index += 2) {
+    output[offset] = packPixel(sums[index], sums[index + 1]);
+    offset += outputWidth;
+  }
+}
+
+/** Filters `input` vertically and transposes it, so that two calls filter both axes. */
 function filterAndTranspose(
   input,
-  rowCount,
-  { firstIndexes, weights, tapCount, inputLength, outputLength },
+  width,
+  { firstIndexes, weights, weightCount, outputLength },
 ) {
-  const output = new Int32Array(outputLength * rowCount);
-  for (let column = 0; column < outputLength; column += 1) {
-    const firstWeight = column * tapCount;
-    for (
-      let row = 0, offset = firstIndexes[column];
-      row < rowCount;
-      row += 1, offset += inputLength
-    ) {
-      let redBlue = INITIAL_SUMS;
-      let greenAlpha = INITIAL_SUMS;
-      for (let tap = 0; tap < tapCount; tap += 1) {
-        const pixel = input[offset + tap];
-        const weight = weights[firstWeight + tap];
-        redBlue =
-          (redBlue + Math.imul(weight, pixel & ALTERNATE_CHANNELS_MASK)) | 0;
-        greenAlpha =
-          (greenAlpha +
-            Math.imul(weight, (pixel >> 8) & ALTERNATE_CHANNELS_MASK)) |
-          0;
-      }
-      output[column * rowCount + row] =
-        clampChannelPair(redBlue) | (clampChannelPair(greenAlpha) << 8);
+  const output = new Int32Array(width * outputLength);
+  const sums = new Int32Array(2 * width);
+  for (let index = 0; index < outputLength; index += 1) {
+    sums.fill(ROUNDING_SUMS);
+    for (let tap = 0; tap < weightCount; tap += TAP_GROUP_SIZE) {
+      addWeightedRows(
+        sums,
+        input,
+        firstIndexes[index] + tap,
+        weights,
+        index * weightCount + tap,
+      );
     }
+    writeColumn(output, outputLength, index, sums);
   }
   return output;
 }
@@ -112,9 +158,9 @@ export function resizePixels({ words, width, height }, rect, size) {
     outputLength: size.height,
   });
   return filterAndTranspose(
-    filterAndTranspose(words, height, rowFilter),
-    size.width,
-    columnFilter,
+    filterAndTranspose(words, width, columnFilter),
+    size.height,
+    rowFilter,
   );
 }
 
