@@ -10,7 +10,9 @@ import {
   DEFAULT_WATERMARK,
 } from "../app/utils/session";
 import { selectPadMode, selectPreset } from "../app/utils/sessionEdits";
+import { buildLargeJpeg } from "./helpers/buildLargeJpeg";
 import { createTestServices } from "./helpers/createTestServices";
+import { createExportFixture } from "./helpers/exportFixture";
 import { getMeanDifference } from "./helpers/inspectImage";
 import { loadNativeLikeSkia } from "./helpers/nativeLikeSkia";
 import {
@@ -172,3 +174,32 @@ describe("an export whose jobs run on a runtime", () => {
     expect(Buffer.compare(actual.bytes, expected.bytes)).toBe(0);
   });
 });
+
+test.each([
+  ["indexed and cropped", false, "jpeg"],
+  ["cut at its restart markers and decoded", true, "png"],
+])(
+  "a JPEG that is %s on a runtime gives the same file",
+  async (_, hasRestartMarkers, format) => {
+    const { JOBS } = loadPhoneModule("app/imaging/runner/jobs.js");
+    const runJob = (jobName, input) => runtime.run(JOBS[jobName], skia, input);
+    async function exportCrop(overrides) {
+      const { exportBytes } = await createExportFixture({ skia, ...overrides });
+      return exportBytes(
+        buildLargeJpeg({ hasRestartMarkers, orientation: 5 }),
+        {
+          presetId: "free",
+          cropRect: { x: 0, y: 0, w: 0.1, h: 0.1 },
+          isCropPlaced: true,
+          format,
+        },
+      );
+    }
+
+    const actual = await exportCrop({
+      runner: createRunnerPool([runJob, runJob]),
+    });
+
+    expect(Buffer.compare(actual, await exportCrop())).toBe(0);
+  },
+);

@@ -1,3 +1,4 @@
+import { buildLargeJpeg } from "../../test/helpers/buildLargeJpeg";
 import {
   createHeicContainer,
   joinBytes,
@@ -44,10 +45,42 @@ it("accepts a JPEG with a video appended", async () => {
   expect(photo).toMatchObject({ format: "jpeg", width: 64, height: 32 });
 });
 
+describe("a large JPEG", () => {
+  const UPRIGHT_SIZE = { width: 1221, height: 1643 };
+
+  it("is described without reading its scan", async () => {
+    jest.spyOn(files, "readBytes");
+    expect(await importBytes(buildLargeJpeg({ orientation: 6 }))).toMatchObject(
+      UPRIGHT_SIZE,
+    );
+    expect(files.readBytes).not.toHaveBeenCalled();
+  });
+
+  it("is accepted with a video appended", async () => {
+    const bytes = joinBytes(buildLargeJpeg({ orientation: 6 }), VIDEO_TRAILER);
+    expect(await importBytes(bytes)).toMatchObject(UPRIGHT_SIZE);
+  });
+
+  it("is accepted with 500 KB of comments before its header", async () => {
+    const jpeg = buildLargeJpeg({ orientation: 6 });
+    const comment = joinBytes([0xff, 0xfe, 0xff, 0xff], Buffer.alloc(65_533));
+    const bytes = joinBytes(
+      jpeg.subarray(0, 2),
+      ...new Array(8).fill(comment),
+      jpeg.subarray(2),
+    );
+    expect(await importBytes(bytes)).toMatchObject(UPRIGHT_SIZE);
+  });
+});
+
 describe.each([
   ["an empty file", () => []],
   ["text", () => joinBytes("This is not a photo.")],
   ["half a JPEG", createTruncatedJpeg],
+  [
+    "a large JPEG without its last byte",
+    () => buildLargeJpeg().subarray(0, -1),
+  ],
 ])("%s named .jpg", (_, createBytes) => {
   it("is refused with a message", async () => {
     const message = await importBytes(await createBytes()).catch(

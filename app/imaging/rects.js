@@ -46,6 +46,12 @@ export function scaleRect({ x, y, width, height }, scaleX, scaleY) {
   };
 }
 
+/** The smallest rect that holds `rect` and consists of whole cells of a grid that starts at the origin. */
+export function alignRect(rect, { width, height }) {
+  const cellRect = roundRectOutward(scaleRect(rect, 1 / width, 1 / height));
+  return scaleRect(cellRect, width, height);
+}
+
 /** Converts `rect` from an image of `fromSize` to a copy of that image at `toSize`. */
 export function resizeRect(rect, fromSize, toSize) {
   return scaleRect(

@@ -27,6 +27,22 @@ afterEach(() => {
   );
 });
 
+describe("readRange", () => {
+  beforeEach(() => writeFile(Paths.document, "photos/a.jpg"));
+
+  it("reads from start up to end", async () => {
+    expect(await files.readRange("photos/a.jpg", 1, 2)).toEqual(
+      Uint8Array.of(2),
+    );
+  });
+
+  it("stops at the end of the file", async () => {
+    expect(await files.readRange("photos/a.jpg", 1, 100)).toEqual(
+      Uint8Array.of(2, 3),
+    );
+  });
+});
+
 describe("writeBytes", () => {
   function fillDisk() {
     jest
@@ -130,7 +146,7 @@ describe("incoming files", () => {
 });
 
 describe("a missing path", () => {
-  it.each(["readBytes", "getUri"])(
+  it.each(["readBytes", "readRange", "getUri"])(
     "makes %s report SourceMissing",
     async (methodName) => {
       await expect(files[methodName]("photos/a.jpg")).rejects.toMatchObject({

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { AppError, ErrorCode } from "../utils/errors";
 import { isContentUri, SHARE_DIRECTORY_NAME } from "./incomingFiles";
 import { isStorageFullError } from "./storageErrors";
@@ -79,6 +79,17 @@ export function createFiles({ excludeFromBackup }) {
     },
 
     readBytes: async (path) => getExistingFile(path).bytes(),
+
+    /** The bytes from offset `start` up to `end` or the end of the file. */
+    async readRange(path, start, end) {
+      const handle = getExistingFile(path).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
 
     writeBytes: (path, bytes) =>
       writeAtomically(path, (file) => {

@@ -1,7 +1,8 @@
 import { transfer } from "comlink";
-import { isEqual, noop } from "es-toolkit";
+import { isEqual, noop, sumBy } from "es-toolkit";
 
 import { AppError, ErrorCode } from "../../app/utils/errors";
+import { closeBand, decodeFrame } from "./codec/decodeFrame";
 import { planFrame } from "./codec/planFrame";
 import { createWorkerClient } from "./workerClient";
 
@@ -31,25 +32,27 @@ export function createBrowserCodec(files, runner) {
     }
   }
 
+  const decodeBytes = ({ buffer }, options) =>
+    callWorker("decode", transfer(buffer, [buffer]), options);
+
   return {
     async decode(photo, request) {
       const plan = planFrame(photo, request);
-      const { buffer } = await files.readBytes(photo.path);
-      const frame = await callWorker(
-        "decode",
-        transfer(buffer, [buffer]),
+      const frame = await decodeFrame(
+        { files, runner, decodeBytes },
         photo,
+        request.bounds,
         plan,
       );
       return {
         colorProfile: plan.isSrgb ? null : photo.colorProfile,
-        pixelCount: photo.width * photo.height * plan.scale ** 2,
+        pixelCount: sumBy(frame.bands, ({ rect }) => rect.width * rect.height),
         canServe: (otherRequest) =>
           isEqual(planFrame(photo, otherRequest), plan),
         // Posting a VideoFrame shares its pixels.
         readRegion: (region) =>
-          runner.run("readFrameRegion", { frame, photo, region }),
-        close: () => frame.videoFrame.close(),
+          runner.run("readFrameRegion", { frame, region }),
+        close: () => frame.bands.forEach(closeBand),
       };
     },
 

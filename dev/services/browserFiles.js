@@ -52,6 +52,11 @@ export function createBrowserFiles(standInStore) {
       return new Uint8Array(await blob.arrayBuffer());
     },
 
+    async readRange(path, start, end) {
+      const blob = await readBlob(path);
+      return new Uint8Array(await blob.slice(start, end).arrayBuffer());
+    },
+
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
 
     async getFileSize(path) {

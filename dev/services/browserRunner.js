@@ -20,6 +20,7 @@ function startRuntime() {
       input.image?.pixels,
       input.raster?.pixels,
       input.bytes,
+      ...(input.scans ?? []),
     ]);
     try {
       return await client.call(

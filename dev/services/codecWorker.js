@@ -1,15 +1,15 @@
 import { transfer } from "comlink";
 
 import { createCanvasEncoder } from "./codec/canvasEncoder";
-import { decodeFrame } from "./codec/decodeFrame";
+import { decodeVideoFrame } from "./codec/decodeVideoFrame";
 import { exposeWorker } from "./exposeWorker";
 
 const encodersById = new Map();
 
 exposeWorker({
-  async decode(buffer, photo, request) {
-    const frame = await decodeFrame(buffer, photo, request);
-    return transfer(frame, [frame.videoFrame]);
+  async decode(buffer, options) {
+    const videoFrame = await decodeVideoFrame(buffer, options);
+    return transfer(videoFrame, [videoFrame]);
   },
 
   createEncoder(size) {

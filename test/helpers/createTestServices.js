@@ -1,9 +1,6 @@
-import { range } from "es-toolkit";
-
 import { decodeWithSkia } from "../../app/imaging/decode/skiaDecoder";
 import { createSkiaEncoder } from "../../app/imaging/export/skiaEncoder";
-import { createRunnerPool } from "../../app/imaging/runner/createRunnerPool";
-import { JOBS } from "../../app/imaging/runner/jobs";
+import { createTestRunner } from "./createTestRunner";
 import { loadSkia } from "./loadSkia";
 import {
   createMemoryFiles,
@@ -13,8 +10,6 @@ import {
 import { createNodeFonts } from "./nodeFonts";
 import { createSystemCodecModel } from "./systemCodecModel";
 
-const RUNTIME_COUNT = 4;
-
 /**
  * Services for Node that take the phone's route through the pipeline, with real pixels.
  * `overrides` replaces or adds services: pass an earlier `files` and `storage` to model a restart.
@@ -22,10 +17,7 @@ const RUNTIME_COUNT = 4;
 export async function createTestServices(overrides = {}) {
   const skia = overrides.skia ?? (await loadSkia());
   const files = overrides.files ?? createMemoryFiles();
-  const runJob = async (jobName, input) => JOBS[jobName](skia, input);
-  const runner =
-    overrides.runner ??
-    createRunnerPool(range(RUNTIME_COUNT).map(() => runJob));
+  const runner = overrides.runner ?? createTestRunner(skia);
   const transcode = createSystemCodecModel(files);
 
   return {

@@ -40,6 +40,7 @@ export function createMemoryFiles() {
       incomingBytesByUri.delete(uri);
     },
     readBytes: async (path) => getBytes(path).slice(),
+    readRange: async (path, start, end) => getBytes(path).slice(start, end),
     async writeBytes(path, bytes) {
       bytesByPath.set(path, new Uint8Array(bytes));
     },

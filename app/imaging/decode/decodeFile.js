@@ -6,6 +6,7 @@ import {
 } from "../raster";
 import { withResources } from "../render/resourceScope";
 import { AlphaType } from "../render/skiaEnums";
+import { halveImage } from "./sampleImage";
 
 function isBlank(canvas) {
   "worklet";
@@ -18,14 +19,21 @@ function isBlank(canvas) {
 }
 
 /**
- * Job: decodes `bytes`, turns them upright with `matrix` and returns the pixels of `rect`, or null for
- * an undecodable file. Native Skia decodes lazily, and again at every draw of a large image; the copy does not.
+ * Job: decodes `bytes`, halves them `halvingCount` times, turns them upright with `matrix` and returns the pixels
+ * of `rect`, or null for an undecodable file. Native Skia decodes lazily, and again at every draw of a large
+ * image; the copy does not.
  */
-export function decodeFile(Skia, { bytes, hasAlpha, matrix, rect }) {
+export function decodeFile(
+  Skia,
+  { bytes, hasAlpha, halvingCount, matrix, rect },
+) {
   "worklet";
   return withResources((track) => {
-    const image = track(createImageFromFile(Skia, bytes));
+    let image = track(createImageFromFile(Skia, bytes));
     if (!image) return null;
+    for (let step = 0; step < halvingCount; step += 1) {
+      image = track(halveImage(Skia, image));
+    }
     const surface = track(createSurface(Skia, rect));
     const canvas = surface.getCanvas();
     canvas.translate(-rect.x, -rect.y);

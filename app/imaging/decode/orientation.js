@@ -5,6 +5,8 @@ import {
 } from "../formats/containers/jpeg";
 import { readWebpChunks } from "../formats/containers/webp";
 import { readJpegSegments } from "../formats/jpegSegments";
+import { invertMatrix } from "../matrix";
+import { transformRect } from "../rects";
 
 const WEBP_EXIF_FLAG = 0x08;
 
@@ -53,4 +55,12 @@ export function getOrientationMatrix(orientation, { width, height }) {
     8: [0, 1, 0, -1, 0, height],
   };
   return [...affineRows[orientation], 0, 0, 1];
+}
+
+/** Converts `rect` from the upright pixels of `photo` to its stored pixels. */
+export function getStoredRect(rect, photo) {
+  return transformRect(
+    rect,
+    invertMatrix(getOrientationMatrix(photo.orientation, photo)),
+  );
 }

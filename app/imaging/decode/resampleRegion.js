@@ -6,6 +6,7 @@ import { createLinearShader } from "../render/drawImage";
 import { withResources } from "../render/resourceScope";
 import { MipmapMode, TileMode } from "../render/skiaEnums";
 import { planReduction } from "./planReduction";
+import { halveImage, sampleShader } from "./sampleImage";
 
 // These values gave the closest match to Lanczos3 on photos and on a zone plate.
 const MIN_LOW_PASS_REDUCTION = 1.2;
@@ -15,10 +16,14 @@ const RESTORING_SHARPNESS = 0.9;
 
 const LOW_PASS_ORIGIN = { x: -0.5, y: -0.5 };
 
-function copyRect(Skia, image, rect) {
+function copyRect(Skia, pieces, rect) {
   "worklet";
   return drawToImage(Skia, rect, (canvas, track) => {
-    canvas.drawImage(image, -rect.x, -rect.y, track(createCopyPaint(Skia)));
+    const paint = track(createCopyPaint(Skia));
+    for (const piece of pieces) {
+      const { x, y } = getRelativeRect(piece.rect, rect);
+      canvas.drawImage(piece.image, x, y, paint);
+    }
   });
 }
 
@@ -26,27 +31,6 @@ function copyRect(Skia, image, rect) {
 function createCubicShader(image, sharpness) {
   "worklet";
   return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, 0, sharpness);
-}
-
-/** Returns `rect` of `shader` as an image of `size`, and disposes `shader`. */
-function sampleShader(Skia, shader, rect, size) {
-  "worklet";
-  return drawToImage(Skia, size, (canvas, track) => {
-    const paint = track(createCopyPaint(Skia));
-    paint.setShader(track(shader));
-    canvas.scale(size.width / rect.width, size.height / rect.height);
-    canvas.translate(-rect.x, -rect.y);
-    canvas.drawPaint(paint);
-  });
-}
-
-function halveImage(Skia, image) {
-  "worklet";
-  const width = Math.ceil(image.width() / 2);
-  const height = Math.ceil(image.height() / 2);
-  const rect = { x: 0, y: 0, width: 2 * width, height: 2 * height };
-  const shader = createLinearShader(image, MipmapMode.None);
-  return sampleShader(Skia, shader, rect, { width, height });
 }
 
 /** Samples `image` at the corners of its pixels, which cancels a one-pixel pattern. */
@@ -69,16 +53,16 @@ function getSamplingSharpness(reduction) {
 }
 
 /**
- * Job: returns `rect` of `image` at `size`, reading no pixel outside `bounds`. Adjacent rects join without a seam.
- * Several runtimes read `image` at once, and calling its methods from two is a data race, so it is only drawn.
+ * Job: returns `rect` of `pieces` at `size`, reading no pixel outside `bounds`. Adjacent rects join without a seam.
+ * Several runtimes read a piece at once, and calling its methods from two is a data race, so it is only drawn.
  */
-export function resampleRegion(Skia, { image, rect, bounds, size }) {
+export function resampleRegion(Skia, { pieces, rect, bounds, size }) {
   "worklet";
-  if (isPixelCopy(rect, size)) return copyRect(Skia, image, rect);
+  if (isPixelCopy(rect, size)) return copyRect(Skia, pieces, rect);
 
   const plan = planReduction({ rect, bounds, size });
   return withResources((track) => {
-    let filtered = track(copyRect(Skia, image, plan.inputRect));
+    let filtered = track(copyRect(Skia, pieces, plan.inputRect));
     let filteredRect = plan.reducedRect;
     for (let step = 0; step < plan.halvingCount; step += 1) {
       filtered = track(halveImage(Skia, filtered));
@@ -89,7 +73,11 @@ export function resampleRegion(Skia, { image, rect, bounds, size }) {
       filteredRect = getRelativeRect(filteredRect, LOW_PASS_ORIGIN);
     }
     if (isPixelCopy(filteredRect, size))
-      return copyRect(Skia, filtered, filteredRect);
+      return copyRect(
+        Skia,
+        [{ image: filtered, rect: { x: 0, y: 0 } }],
+        filteredRect,
+      );
     const shader = createCubicShader(filtered, getSamplingSharpness(reduction));
     return sampleShader(Skia, shader, filteredRect, size);
   });

@@ -46,7 +46,7 @@ function resampleFile(bytes, size, rect) {
   const image = createImageFromFile(Skia, bytes);
   const bounds = getSizeRect(image.getImageInfo());
   const result = resampleRegion(Skia, {
-    image,
+    pieces: [{ image, rect: bounds }],
     bounds,
     rect: rect ?? bounds,
     size,

@@ -112,7 +112,7 @@ describe.each([
 });
 
 it("reports a dead runner during a lossless crop", async () => {
-  createJobFault("cropJpeg").inject(fixture.services, 1);
+  createJobFault("cropBlocks").inject(fixture.services, 1);
   await expect(fixture.savePhoto(photo)).rejects.toMatchObject({
     code: ErrorCode.RenderFailed,
     savedCount: 0,

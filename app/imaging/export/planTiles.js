@@ -13,6 +13,7 @@ import {
   transformRect,
 } from "../rects";
 import { invertMatrix } from "../matrix";
+import { countJobs, splitInterval } from "../runner/splitWork";
 
 // The upper limit bounds each runtime's memory. Below the lower one, a job's setup costs more than it saves.
 const MAX_TILE_PIXELS = 1_200_000;
@@ -20,19 +21,12 @@ const MIN_TILE_PIXELS = 150_000;
 // What the renderer's cubic filter reads beyond a straightened tile.
 const FILTER_MARGIN = 3;
 
-function splitInterval(start, length, count) {
-  const getEdge = (index) => start + Math.round((index * length) / count);
-  return range(count).map((index) => [
-    getEdge(index),
-    getEdge(index + 1) - getEdge(index),
-  ]);
-}
-
-/** A multiple of `runtimeCount` where possible, so that no runtime is left alone with a last tile. */
 function countTiles(pixelCount, runtimeCount) {
-  const roundCount = Math.ceil(pixelCount / (runtimeCount * MAX_TILE_PIXELS));
   const maxCount = Math.max(1, Math.floor(pixelCount / MIN_TILE_PIXELS));
-  return Math.min(roundCount * runtimeCount, maxCount);
+  return Math.min(
+    countJobs(pixelCount, MAX_TILE_PIXELS, runtimeCount),
+    maxCount,
+  );
 }
 
 /** Cuts `rect` into whole-pixel tiles. They are roughly square, which keeps a straightened tile's Region small. */
@@ -45,8 +39,13 @@ export function splitIntoTiles(rect, runtimeCount) {
   );
   const columns = splitInterval(rect.x, rect.width, columnCount);
   const rows = splitInterval(rect.y, rect.height, tileCount / columnCount);
-  return rows.flatMap(([y, height]) =>
-    columns.map(([x, width]) => ({ x, y, width, height })),
+  return rows.flatMap((row) =>
+    columns.map((column) => ({
+      x: column.start,
+      y: row.start,
+      width: column.length,
+      height: row.length,
+    })),
   );
 }
 

@@ -4,10 +4,10 @@ import { getMetadataPolicy } from "../../utils/metadataPolicy";
 import { getSlideSize } from "../../utils/outputSize";
 import { listOutputSessions } from "../../utils/sizeSets";
 import { writeMetadata } from "../metadata/writeMetadata";
+import { mapConcurrently } from "../runner/mapConcurrently";
 import { encodeCanvas } from "./encodeCanvas";
 import { exportLosslessly } from "./losslessExport";
 import { openScene } from "./openScene";
-import { processConcurrently } from "./processConcurrently";
 import { renderSlide } from "./renderSlide";
 
 // A Social file is drawn while the one before it is encoded. Two Original canvases could exhaust memory.
@@ -61,7 +61,7 @@ export async function renderFiles(services, photo, editSession, onFile) {
     await onFile({ ...output, isLossless, bytes: fileBytes });
   }
 
-  await processConcurrently(
+  await mapConcurrently(
     outputs,
     CONCURRENT_FILE_COUNT[editSession.exportTier],
     (output) => {

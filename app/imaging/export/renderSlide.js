@@ -1,8 +1,8 @@
 import { normalizeRect } from "../../utils/normalizedRect";
 import { getOutputSize, getSlideSize } from "../../utils/outputSize";
 import { getRelativeRect, getSizeRect } from "../rects";
+import { mapOnRunner } from "../runner/mapConcurrently";
 import { getTileRegion, splitIntoTiles } from "./planTiles";
-import { processConcurrently } from "./processConcurrently";
 
 /** Draws one file of `session` into `encoder`, tile by tile. Slides are rects of one canvas, so they join exactly. */
 export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
@@ -29,10 +29,9 @@ export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
     await encoder.writeTile(tile, getRelativeRect(tileRect, slideRect));
   }
 
-  // Two tiles a runtime, so that a job is always waiting when one becomes idle.
-  return processConcurrently(
+  return mapOnRunner(
+    runner,
     splitIntoTiles(slideRect, runner.runtimeCount),
-    2 * runner.runtimeCount,
     drawTile,
   );
 }

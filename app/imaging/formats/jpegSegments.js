@@ -16,6 +16,11 @@ export const JpegMarker = {
   APP14: 0xee,
 };
 
+export function isRestartMarker(marker) {
+  "worklet";
+  return marker >= JpegMarker.RST0 && marker <= JpegMarker.RST7;
+}
+
 /** Offset of the next segment's 0xFF, or -1. Skips entropy-coded data, restart markers and fill bytes. */
 function findNextMarker(bytes, fromOffset) {
   "worklet";

@@ -19,8 +19,11 @@ function getUprightSize({ width, height }, orientation) {
 }
 
 /** Where a JPEG's MCU boundaries fall in upright pixels: at offset + n × step on each axis. */
-function getBlockGrid(mcuSize, uprightSize, orientation) {
-  const step = getUprightSize(mcuSize, orientation);
+function getBlockGrid({ mcuWidth, mcuHeight }, uprightSize, orientation) {
+  const step = getUprightSize(
+    { width: mcuWidth, height: mcuHeight },
+    orientation,
+  );
   return {
     stepX: step.width,
     stepY: step.height,
@@ -46,7 +49,7 @@ function getOrientation(container, exifValues) {
 export function probeImage(bytes) {
   const container = readContainer(bytes);
   assertPixelLimit(container);
-  const { format, hasAlpha, colorModel, mcuSize } = container;
+  const { format, hasAlpha, colorModel } = container;
   if (!container.isComplete) {
     throw new AppError(
       ErrorCode.PhotoUnreadable,
@@ -57,15 +60,18 @@ export function probeImage(bytes) {
   const orientation = getOrientation(container, exifValues);
   const size = getUprightSize(container, orientation);
   const needsDecoderConversion = isConvertedByDecoder(container);
-  // Copying blocks skips the decoder, and with it the decoder's color conversion.
-  const hasBlockGrid = mcuSize && !needsDecoderConversion;
+  // Copied blocks leave the profile behind, and with it the decoder's color conversion.
+  const jpegFrame = needsDecoderConversion
+    ? null
+    : (container.jpegFrame ?? null);
   return {
     format,
     ...size,
     orientation,
     hasAlpha,
     colorModel,
-    blockGrid: hasBlockGrid ? getBlockGrid(mcuSize, size, orientation) : null,
+    jpegFrame,
+    blockGrid: jpegFrame ? getBlockGrid(jpegFrame, size, orientation) : null,
     colorProfile: readColorProfile(container),
     needsDecoderConversion,
     isUntaggedCmyk: colorModel === "cmyk" && !container.iccBytes,

@@ -29,7 +29,7 @@ export function detectFormat(bytes) {
 /**
  * Reads a file's structure without decoding pixels. The result always has `format`, `width` and
  * `height` (as stored, before orientation), `colorModel`, `hasAlpha` and `isComplete`. Where the file
- * holds them, it also has `iccBytes`, `cicp`, `exifBytes`, `xmpBytes`, `orientation` (HEIF) and `mcuSize` (JPEG).
+ * holds them, it also has `iccBytes`, `cicp`, `exifBytes`, `xmpBytes`, `orientation` (HEIF) and `jpegFrame`.
  */
 export function readContainer(bytes) {
   const format = detectFormat(bytes);

@@ -1,85 +1,41 @@
-import { createCoefficientMap } from "./coefficientOrder";
-import { completeTable, TableClass } from "./huffmanTable";
-import { indexBlocks } from "./indexBlocks";
-import { createFrame, readFrame } from "./readFrame";
-import { finishFile, readScanBits } from "./scanBits";
-import { writeHeader } from "./writeHeader";
-import { writeScan } from "./writeScan";
+import { zip } from "es-toolkit";
 
-/**
- * The MCUs that the crop spans on one axis, and whether its far edge removes any pixels.
- * Returns null if the crop leaves the image or does not begin on an MCU boundary.
- */
-function getMcuSpan(start, length, isReversed, mcuLength, imageLength) {
-  "worklet";
-  const end = start + length;
-  const origin = isReversed ? end : start;
-  if (start < 0 || end > imageLength || origin % mcuLength !== 0) return null;
-  return {
-    first: Math.floor(start / mcuLength),
-    count: Math.ceil(length / mcuLength),
-    isCut: isReversed ? start > 0 : end < imageLength,
-  };
-}
+import { canSplitJpeg, mapJpegBands } from "../jpeg/mapJpegBands";
+import { createFrame } from "../jpeg/readFrame";
+import { getRelativeRect } from "../rects";
 
-function createOutputFrame(sourceFrame, { crop, transposes }, coefficientMap) {
-  "worklet";
-  const components = sourceFrame.components.map((component, index) => {
-    const { samplingX, samplingY, quantization } = component;
-    // Baseline allows two Huffman tables of each class, so Cr takes those of Cb.
-    const { dcTable, acTable } = sourceFrame.components[Math.min(index, 1)];
-    return {
-      samplingX: transposes ? samplingY : samplingX,
-      samplingY: transposes ? samplingX : samplingY,
-      quantization: Array.from(
-        coefficientMap.targetIndexes,
-        (targetIndex) => quantization[targetIndex],
-      ),
-      dcTable: completeTable(dcTable, TableClass.DC),
-      acTable: completeTable(acTable, TableClass.AC),
-    };
-  });
-  return transposes
-    ? createFrame(crop.height, crop.width, components)
-    : createFrame(crop.width, crop.height, components);
+async function cropBands(services, photo, plan) {
+  const cropFile = (bytes, crop) =>
+    services.runner.run("cropBlocks", { bytes, plan: { ...plan, crop } });
+  if (!canSplitJpeg(photo)) {
+    const bytes = await services.files.readBytes(photo.path);
+    return [await cropFile(bytes, plan.crop)];
+  }
+  return mapJpegBands(services, { photo, rect: plan.crop, margin: 0 }, (band) =>
+    cropFile(band.bytes, getRelativeRect(band.rect, band.fileRect)),
+  );
 }
 
 /**
  * Applies `plan` (from `planLosslessCrop`) to a JPEG by moving its DCT coefficients.
- * Returns a JPEG with no metadata, or null if the file is damaged or cannot be cropped exactly.
+ * Resolves to a JPEG with no metadata, or to null if the file is damaged or cannot be cropped exactly.
  */
-export function cropJpegLosslessly(bytes, plan) {
-  "worklet";
-  const sourceFrame = readFrame(bytes);
-  if (!sourceFrame) return null;
+export async function cropJpegLosslessly(services, photo, plan) {
+  const { crop, reversesY, transposes } = plan;
+  const bands = await cropBands(services, photo, plan);
+  if (bands.includes(null)) return null;
+  if (reversesY) bands.reverse();
 
-  const { crop, reversesX, reversesY, transposes } = plan;
-  const { width, height, mcuWidth, mcuHeight } = sourceFrame;
-  const spanX = getMcuSpan(crop.x, crop.width, reversesX, mcuWidth, width);
-  const spanY = getMcuSpan(crop.y, crop.height, reversesY, mcuHeight, height);
-  if (!spanX || !spanY) return null;
-
-  const scanBits = readScanBits(bytes, sourceFrame.scanStart);
-  if (!scanBits) return null;
-  const blockIndexes = indexBlocks(sourceFrame, scanBits, {
-    x: spanX.first,
-    y: spanY.first,
-    width: spanX.count,
-    height: spanY.count,
+  const [{ components }] = bands;
+  const runsByBand = bands.map((band, scanIndex) =>
+    band.rowRuns.map((run) => ({ ...run, scanIndex })),
+  );
+  return services.runner.run("writeRuns", {
+    frame: transposes
+      ? createFrame(crop.height, crop.width, components)
+      : createFrame(crop.width, crop.height, components),
+    scans: bands.map((band) => band.words),
+    // Transposed bands stand side by side, so each row of the output takes a Run from every band.
+    runs: (transposes ? zip(...runsByBand) : runsByBand).flat(),
   });
-  if (!blockIndexes) return null;
-
-  const coefficientMap = createCoefficientMap(plan);
-  const outputFrame = createOutputFrame(sourceFrame, plan, coefficientMap);
-  const writer = writeScan({
-    plan,
-    words: scanBits.words,
-    blockIndexes,
-    coefficientMap,
-    sourceFrame,
-    outputFrame,
-    cutsRight: (transposes ? spanY : spanX).isCut,
-    cutsBottom: (transposes ? spanX : spanY).isCut,
-  });
-  return finishFile(writeHeader(outputFrame), writer);
 }

@@ -1,6 +1,8 @@
 import sharp from "sharp";
 
 import { buildJpeg } from "../../../test/helpers/buildJpeg";
+import { buildLargeJpeg } from "../../../test/helpers/buildLargeJpeg";
+import { cropJpegBytes, storeJpeg } from "../../../test/helpers/storeJpeg";
 import { cropJpegLosslessly } from "./cropJpegLosslessly";
 
 const SIZE = { width: 131, height: 101 };
@@ -38,7 +40,7 @@ const TRANSFORMS = [1, 2, 3, 4, 5, 6, 7].map((flags) => ({
 }));
 
 function cropJpeg(bytes, crop, transform) {
-  return cropJpegLosslessly(bytes, {
+  return cropJpegBytes(bytes, {
     crop,
     reversesX: false,
     reversesY: false,
@@ -79,14 +81,19 @@ describe.each(SOURCES)("a JPEG with %s", (_, createSource) => {
   test("is pixel-identical when nothing is cropped", async () => {
     expect(
       await getMaxDifference(
-        sharp(cropJpeg(source, WHOLE_CROP)),
+        sharp(await cropJpeg(source, WHOLE_CROP)),
         sharp(source),
       ),
     ).toBe(0);
   });
 
   test("is pixel-identical inside the edge blocks of a crop", async () => {
-    const output = cropJpeg(source, { x: 32, y: 32, width: 75, height: 53 });
+    const output = await cropJpeg(source, {
+      x: 32,
+      y: 32,
+      width: 75,
+      height: 53,
+    });
     expect(await sharp(output).metadata()).toMatchObject({
       width: 75,
       height: 53,
@@ -103,37 +110,39 @@ describe.each(SOURCES)("a JPEG with %s", (_, createSource) => {
 
   test.each(TRANSFORMS)("shows the pixels of %j", async (transform) => {
     const expected = await transformPixels(
-      sharp(cropJpeg(source, ALIGNED_CROP)),
+      sharp(await cropJpeg(source, ALIGNED_CROP)),
       transform,
     );
-    const actual = sharp(cropJpeg(source, ALIGNED_CROP, transform));
+    const actual = sharp(await cropJpeg(source, ALIGNED_CROP, transform));
     // The decoder's rounding is not symmetric.
     expect(await getMaxDifference(actual, expected)).toBeLessThanOrEqual(4);
   });
 
   test.each(TRANSFORMS)(
     "has the same bytes after %j and its inverse",
-    (transform) => {
+    async (transform) => {
       const { reversesX, reversesY, transposes } = transform;
       const { width, height } = ALIGNED_CROP;
-      const transformed = cropJpeg(source, ALIGNED_CROP, transform);
+      const transformed = await cropJpeg(source, ALIGNED_CROP, transform);
       const restored = transposes
-        ? cropJpeg(
+        ? await cropJpeg(
             transformed,
             { x: 0, y: 0, width: height, height: width },
             { reversesX: reversesY, reversesY: reversesX, transposes },
           )
-        : cropJpeg(transformed, { x: 0, y: 0, width, height }, transform);
-      expect(Buffer.compare(restored, cropJpeg(source, ALIGNED_CROP))).toBe(0);
+        : await cropJpeg(transformed, { x: 0, y: 0, width, height }, transform);
+      expect(
+        Buffer.compare(restored, await cropJpeg(source, ALIGNED_CROP)),
+      ).toBe(0);
     },
   );
 });
 
-test("data after the end of the image is not copied", () => {
+test("data after the end of the image is not copied", async () => {
   const source = buildJpeg(SIZE);
   const motionPhoto = Buffer.concat([source, Buffer.from("ftypmp42 video")]);
-  expect(cropJpeg(motionPhoto, ALIGNED_CROP)).toEqual(
-    cropJpeg(source, ALIGNED_CROP),
+  expect(await cropJpeg(motionPhoto, ALIGNED_CROP)).toEqual(
+    await cropJpeg(source, ALIGNED_CROP),
   );
 });
 
@@ -145,8 +154,8 @@ test.each([
     { reversesX: true },
   ],
   ["leaves the image", { ...ALIGNED_CROP, height: 80 }, {}],
-])("a crop that %s is refused", (_, crop, transform) => {
-  expect(cropJpeg(buildJpeg(SIZE), crop, transform)).toBeNull();
+])("a crop that %s is refused", async (_, crop, transform) => {
+  expect(await cropJpeg(buildJpeg(SIZE), crop, transform)).toBeNull();
 });
 
 test.each([
@@ -158,11 +167,54 @@ test.each([
     () => Uint8Array.of(...buildJpeg(SIZE).slice(0, -200), 0xff, 0xd9),
   ],
 ])("a JPEG that is %s is refused", async (_, createSource) => {
-  expect(cropJpeg(await createSource(), WHOLE_CROP)).toBeNull();
+  expect(await cropJpeg(await createSource(), WHOLE_CROP)).toBeNull();
 });
 
-test("a restart marker out of sequence is refused", () => {
+test("a restart marker out of sequence is refused", async () => {
   const source = Buffer.from(buildJpeg({ ...SIZE, restartInterval: 2 }));
   source[source.indexOf(Buffer.from([0xff, 0xd1])) + 1] = 0xd2;
-  expect(cropJpeg(source, WHOLE_CROP)).toBeNull();
+  expect(await cropJpeg(source, WHOLE_CROP)).toBeNull();
 });
+
+describe.each([
+  ["no restart markers", false],
+  ["restart markers", true],
+])(
+  "a JPEG with %s that is large enough to be cropped in bands",
+  (_, hasRestartMarkers) => {
+    let source;
+    beforeAll(() => {
+      source = buildLargeJpeg({ hasRestartMarkers });
+    });
+
+    test.each([{}, ...TRANSFORMS])(
+      "has the bytes of a crop in one piece after %j",
+      async (transform) => {
+        // The corner that becomes the top left is on the MCU grid, and the opposite edges cut through blocks.
+        const crop = {
+          x: transform.reversesX ? 485 : 480,
+          y: transform.reversesY ? 235 : 224,
+          width: 203,
+          height: 501,
+        };
+        const { services, photo } = storeJpeg(source);
+        // A small photo is not split.
+        const smallPhoto = { ...photo, width: 1, height: 1 };
+        const plan = { crop, ...transform };
+
+        const actual = await cropJpegLosslessly(services, photo, plan);
+
+        const expected = await cropJpegLosslessly(services, smallPhoto, plan);
+        expect(Buffer.compare(actual, expected)).toBe(0);
+      },
+    );
+
+    test("is refused when it is short of scan data", async () => {
+      const damaged = Buffer.concat([
+        source.subarray(0, -5000),
+        source.subarray(-2),
+      ]);
+      expect(await cropJpeg(damaged, ALIGNED_CROP)).toBeNull();
+    });
+  },
+);

@@ -1,7 +1,10 @@
 import { clamp } from "../../utils/math";
-import { packValue, unpackValue } from "./blockCoding";
-import { BLOCK_LENGTH, BLOCK_SIDE, ZIGZAG_ORDER } from "./coefficientOrder";
-import { MAX_COEFFICIENT } from "./indexBlocks";
+import { MAX_COEFFICIENT, packValue, unpackValue } from "../jpeg/blockCoding";
+import {
+  BLOCK_LENGTH,
+  BLOCK_SIDE,
+  ZIGZAG_ORDER,
+} from "../jpeg/coefficientOrder";
 
 function getBasisValue(frequency, position) {
   const scale = frequency === 0 ? Math.SQRT1_2 / 2 : 1 / 2;

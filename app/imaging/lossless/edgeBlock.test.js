@@ -9,8 +9,8 @@ import {
   readPixels,
 } from "../../../test/helpers/inspectImage";
 import { createPhoto } from "../../../test/helpers/photoFixtures";
+import { cropJpegBytes } from "../../../test/helpers/storeJpeg";
 import { JpegMarker, readJpegSegments } from "../formats/jpegSegments";
-import { cropJpegLosslessly } from "./cropJpegLosslessly";
 
 const UNTURNED = { reversesX: false, reversesY: false, transposes: false };
 const GRAY = 128;
@@ -75,7 +75,7 @@ describe.each([
       },
     ],
   ])("%s crop holds nothing of what was cropped away", async (_, plan) => {
-    const output = cropJpegLosslessly(
+    const output = await cropJpegBytes(
       await createPatternedPhoto(plan.crop, chromaSubsampling),
       plan,
     );
@@ -86,7 +86,7 @@ describe.each([
 
   test("the same blocks do hold the pattern when they are copied whole", async () => {
     const crop = { x: 16, y: 16, width: 18, height: 26 };
-    const output = cropJpegLosslessly(
+    const output = await cropJpegBytes(
       await createPatternedPhoto(crop, chromaSubsampling),
       {
         ...UNTURNED,
@@ -97,7 +97,7 @@ describe.each([
   });
 });
 
-test("the blocks that only pad an MCU have no influence on the file", () => {
+test("the blocks that only pad an MCU have no influence on the file", async () => {
   const plan = { ...UNTURNED, crop: { x: 0, y: 0, width: 21, height: 19 } };
   const size = { width: 64, height: 64 };
   const changedOutside = buildJpeg({
@@ -111,15 +111,15 @@ test("the blocks that only pad an MCU have no influence on the file", () => {
       );
     },
   });
-  const output = cropJpegLosslessly(buildJpeg(size), plan);
-  expect(Buffer.compare(cropJpegLosslessly(changedOutside, plan), output)).toBe(
-    0,
-  );
+  const output = await cropJpegBytes(buildJpeg(size), plan);
+  expect(
+    Buffer.compare(await cropJpegBytes(changedOutside, plan), output),
+  ).toBe(0);
 });
 
 test("the visible pixels of an edge block change only by quantization", async () => {
   const source = buildJpeg({ width: 64, height: 64, isGray: true });
-  const output = cropJpegLosslessly(source, {
+  const output = await cropJpegBytes(source, {
     ...UNTURNED,
     crop: { x: 8, y: 0, width: 5, height: 61 },
   });

@@ -4,7 +4,8 @@ import {
   buildJpeg,
   createIntegerGenerator,
 } from "../../../test/helpers/buildJpeg";
-import { cropJpegLosslessly } from "./cropJpegLosslessly";
+import { mutateBytes } from "../../../test/helpers/mutateBytes";
+import { cropJpegBytes } from "../../../test/helpers/storeJpeg";
 
 const MUTATION_COUNT = 10_000;
 const SIZE = { width: 40, height: 24 };
@@ -23,22 +24,6 @@ const PLANS = [
   },
 ];
 
-function mutateBytes(source, getRandomInteger) {
-  const bytes = Array.from(source);
-  const offset = getRandomInteger(bytes.length);
-  const mutations = [
-    () => bytes.splice(offset, 1, getRandomInteger(256)),
-    () => bytes.splice(offset, 1, bytes[offset] ^ (1 << getRandomInteger(8))),
-    () => bytes.splice(offset, 2, 0xff, 0xc0 + getRandomInteger(64)),
-    () => bytes.splice(offset, 2, 0, 0),
-    () => bytes.splice(offset, 0, getRandomInteger(256)),
-    () => bytes.splice(offset, 1 + getRandomInteger(16)),
-    () => bytes.splice(offset),
-  ];
-  mutations[getRandomInteger(mutations.length)]();
-  return Uint8Array.from(bytes);
-}
-
 test("a damaged JPEG is either refused or cropped into a file that decodes without a warning", async () => {
   const sources = [
     buildJpeg(SIZE),
@@ -54,7 +39,7 @@ test("a damaged JPEG is either refused or cropped into a file that decodes witho
       sources[index % sources.length],
       getRandomInteger,
     );
-    const output = cropJpegLosslessly(
+    const output = await cropJpegBytes(
       mutated,
       PLANS[getRandomInteger(PLANS.length)],
     );

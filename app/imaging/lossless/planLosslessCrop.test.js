@@ -5,6 +5,7 @@ import {
   readPixels,
 } from "../../../test/helpers/inspectImage";
 import { createPhoto } from "../../../test/helpers/photoFixtures";
+import { cropJpegBytes } from "../../../test/helpers/storeJpeg";
 import { getPixelCrop } from "../../utils/pixelCrop";
 import {
   createSession,
@@ -13,7 +14,6 @@ import {
   NEUTRAL_COLOR,
 } from "../../utils/session";
 import { probeImage } from "../formats/probeImage";
-import { cropJpegLosslessly } from "./cropJpegLosslessly";
 import { canExportLosslessly, planLosslessCrop } from "./planLosslessCrop";
 
 // Neither side is a whole number of MCUs, so each orientation has a different grid offset.
@@ -65,7 +65,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
         ...geometry,
       };
       const actual = await readPixels(
-        cropJpegLosslessly(bytes, planLosslessCrop(photo, session)),
+        await cropJpegBytes(bytes, planLosslessCrop(photo, session)),
       );
       const expected = await readPixels(await renderWithSharp(bytes, session));
       expect(getMeanDifference(actual, expected)).toBeLessThan(0.5);

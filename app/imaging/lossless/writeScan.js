@@ -5,25 +5,33 @@ import {
   writeAcCoefficients,
   writeDcDifference,
   writeEndOfBlock,
-} from "./blockCoding";
-import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
+} from "../jpeg/blockCoding";
+import { BLOCK_LENGTH, BLOCK_SIDE } from "../jpeg/coefficientOrder";
+import {
+  createDecodeTable,
+  createEncodeTable,
+  TableClass,
+} from "../jpeg/huffmanTable";
+import {
+  copyBits,
+  createBitWriter,
+  MAX_MCU_BIT_COUNT,
+  reserveBits,
+} from "../jpeg/scanBits";
 import { reencodeEdgeBlock } from "./edgeBlock";
-import { createEncodeTable } from "./huffmanTable";
-import { copyBits, createBitWriter, reserveBits } from "./scanBits";
-
-// Ten blocks, at under 32 bits a coefficient.
-const MAX_MCU_BIT_COUNT = 10 * BLOCK_LENGTH * 32;
 
 /** Returns `writeBlock(column, row)`, which appends that block of one component of the output. */
-function createBlockWriter(job, writer, componentIndex) {
+function createBlockWriter(job, { writer, predictors }, componentIndex) {
   "worklet";
   const { plan, words, coefficientMap, outputFrame, cutsRight, cutsBottom } =
     job;
   const { reversesX, reversesY, transposes } = plan;
   const { samplingX, samplingY, quantization, dcTable, acTable } =
     outputFrame.components[componentIndex];
-  const { columnCount, rowCount, dcValues, acStarts, acEnds, acDecodeTable } =
+  const { columnCount, rowCount, dcValues, acStarts, acEnds } =
     job.blockIndexes[componentIndex];
+  const sourceAcTable = job.sourceFrame.components[componentIndex].acTable;
+  const acDecodeTable = createDecodeTable(sourceAcTable, TableClass.AC);
   const sampleWidth = Math.ceil(
     (outputFrame.width * samplingX * BLOCK_SIDE) / outputFrame.mcuWidth,
   );
@@ -33,14 +41,16 @@ function createBlockWriter(job, writer, componentIndex) {
   const dcEncodeTable = createEncodeTable(dcTable);
   const acEncodeTable = createEncodeTable(acTable);
   const canCopyBits =
-    !(reversesX || reversesY || transposes) &&
-    acTable === job.sourceFrame.components[componentIndex].acTable;
+    !(reversesX || reversesY || transposes) && acTable === sourceAcTable;
   const block = new Int16Array(BLOCK_LENGTH);
-  let previousDc = 0;
 
   function writeDc(dcValue) {
-    writeDcDifference(writer, dcEncodeTable, dcValue - previousDc);
-    previousDc = dcValue;
+    writeDcDifference(
+      writer,
+      dcEncodeTable,
+      dcValue - predictors[componentIndex],
+    );
+    predictors[componentIndex] = dcValue;
   }
 
   function getSourceSlot(column, row) {
@@ -57,7 +67,7 @@ function createBlockWriter(job, writer, componentIndex) {
     const visibleHeight = sampleHeight - row * BLOCK_SIDE;
     if (visibleWidth <= 0 || visibleHeight <= 0) {
       // This block only pads its MCU, so it is flat and takes nothing from the source.
-      writeDc(previousDc);
+      writeDc(predictors[componentIndex]);
       writeEndOfBlock(writer, acEncodeTable);
       return;
     }
@@ -93,13 +103,14 @@ function createBlockWriter(job, writer, componentIndex) {
   };
 }
 
-/** Encodes every MCU of `job.outputFrame` and returns the bit writer. */
+/** Encodes every MCU of `job.outputFrame` and returns `{ words, rowRuns }`. */
 export function writeScan(job) {
   "worklet";
   const { components, mcuColumnCount, mcuRowCount } = job.outputFrame;
   const writer = createBitWriter(job.words.length * 32);
+  const predictors = components.map(() => 0);
   const blockWriters = components.map((_, index) =>
-    createBlockWriter(job, writer, index),
+    createBlockWriter(job, { writer, predictors }, index),
   );
 
   function writeMcu(mcuColumn, mcuRow) {
@@ -117,10 +128,18 @@ export function writeScan(job) {
     }
   }
 
-  for (let mcuRow = 0; mcuRow < mcuRowCount; mcuRow++) {
+  const rowRuns = Array.from({ length: mcuRowCount }, (_, mcuRow) => {
+    const start = writer.position;
+    const startPredictors = [...predictors];
     for (let mcuColumn = 0; mcuColumn < mcuColumnCount; mcuColumn++) {
       writeMcu(mcuColumn, mcuRow);
     }
-  }
-  return writer;
+    return {
+      start,
+      end: writer.position,
+      startPredictors,
+      endPredictors: [...predictors],
+    };
+  });
+  return { words: writer.words, rowRuns };
 }

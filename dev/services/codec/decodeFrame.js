@@ -1,63 +1,54 @@
-// A Frame is { videoFrame, scale, orientation }: the decoded pixels, their size relative to
-// the photo's, and the EXIF orientation that they still need.
+// A Frame is { bands, scale, orientation, width, height, hasAlpha }: the decoded pixels, their size relative to the
+// photo's, the EXIF orientation that they still need, and the photo's own fields. A band is
+// { videoFrame, origin, rect }: where its pixels lie in the scaled stored image, and which of them to use.
+import { decodeJpegBands } from "../../../app/imaging/decode/decodeJpegBands";
+import { orientSize } from "../../../app/imaging/decode/orientation";
+import { canSplitJpeg } from "../../../app/imaging/jpeg/mapJpegBands";
+import { insertJpegProfile } from "../../../app/imaging/metadata/replaceJpegMetadata";
 import {
-  hideOrientation,
-  orientSize,
-} from "../../../app/imaging/decode/orientation";
-import { decodeHeic } from "./decodeHeic";
+  getSizeRect,
+  roundRectOutward,
+  scaleRect,
+} from "../../../app/imaging/rects";
 
-async function decodeAtScale(buffer, photo, scale, colorSpaceConversion) {
-  const storedSize = orientSize(photo, photo.orientation);
-  const decoder = new ImageDecoder({
-    data: buffer,
-    transfer: [buffer],
-    type: `image/${photo.format}`,
-    colorSpaceConversion,
-    desiredWidth: Math.ceil(storedSize.width * scale),
-    desiredHeight: Math.ceil(storedSize.height * scale),
-  });
-  try {
-    return (await decoder.decode()).image;
-  } finally {
-    decoder.close();
+export function closeBand({ videoFrame }) {
+  videoFrame.close();
+}
+
+/** Decodes at least `bounds` of `photo` by `plan`, which comes from `planFrame`. */
+export async function decodeFrame(services, photo, bounds, plan) {
+  const { format, width, height, hasAlpha } = photo;
+  const { scale } = plan;
+  // libheif applies the orientation itself.
+  const orientation = format === "heic" ? 1 : photo.orientation;
+  const reduceRect = (rect) => roundRectOutward(scaleRect(rect, scale, scale));
+
+  async function decodeFile({ bytes, fileRect, rect }) {
+    const frameRect = reduceRect(fileRect);
+    const options = { ...plan, format, hasAlpha, size: frameRect };
+    return {
+      videoFrame: await services.decodeBytes(bytes, options),
+      origin: frameRect,
+      rect: reduceRect(rect),
+    };
   }
-}
 
-/** Gives libjpeg's own RGB. At full size ImageDecoder gives YUV, whose conversion differs by a level or two. */
-async function decodeJpegExactly(buffer, colorSpaceConversion) {
-  const blob = new Blob([hideOrientation(new Uint8Array(buffer), "jpeg")]);
-  const bitmap = await createImageBitmap(blob, { colorSpaceConversion });
-  const videoFrame = new VideoFrame(bitmap, { timestamp: 0 });
-  bitmap.close();
-  return videoFrame;
-}
+  function decodeBand(band) {
+    const bytes = plan.isSrgb
+      ? insertJpegProfile(band.bytes, photo.colorProfile.iccBytes)
+      : band.bytes;
+    return decodeFile({ ...band, bytes });
+  }
 
-async function decodeWithBrowser(
-  buffer,
-  photo,
-  { scale, isSrgb, needsExactJpeg },
-) {
-  const colorSpaceConversion = isSrgb ? "default" : "none";
-  const videoFrame = needsExactJpeg
-    ? await decodeJpegExactly(buffer, colorSpaceConversion)
-    : await decodeAtScale(buffer, photo, scale, colorSpaceConversion);
-  return { videoFrame, scale, orientation: photo.orientation };
-}
+  async function decodeWholePhoto() {
+    const rect = getSizeRect(orientSize(photo, orientation));
+    const bytes = await services.files.readBytes(photo.path);
+    return [await decodeFile({ bytes, fileRect: rect, rect })];
+  }
 
-async function decodeWithLibheif(buffer, photo) {
-  const { data, width, height } = await decodeHeic(new Uint8Array(buffer));
-  const videoFrame = new VideoFrame(data, {
-    format: photo.hasAlpha ? "RGBA" : "RGBX",
-    codedWidth: width,
-    codedHeight: height,
-    timestamp: 0,
-    transfer: [data.buffer],
-  });
-  return { videoFrame, scale: 1, orientation: 1 };
-}
-
-export function decodeFrame(buffer, photo, plan) {
-  return photo.format === "heic"
-    ? decodeWithLibheif(buffer, photo)
-    : decodeWithBrowser(buffer, photo, plan);
+  const jpegBands = canSplitJpeg(photo)
+    ? await decodeJpegBands(services, { photo, bounds, decodeBand, closeBand })
+    : null;
+  const bands = jpegBands ?? (await decodeWholePhoto());
+  return { bands, scale, orientation, width, height, hasAlpha };
 }

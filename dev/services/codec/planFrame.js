@@ -1,6 +1,7 @@
-import { getDecoderDivisor } from "../../../app/imaging/decode/planTranscode";
-
-const MAX_JPEG_DIVISOR = 8;
+import {
+  getDecoderDivisor,
+  MAX_JPEG_DIVISOR,
+} from "../../../app/imaging/decode/planDecode";
 
 /** How the browser decodes `photo`: at what `scale`, whether it converts to sRGB, and whether YUV will do. */
 export function planFrame(photo, request) {

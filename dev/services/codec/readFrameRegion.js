@@ -1,9 +1,11 @@
 import {
   getOrientationMatrix,
+  getStoredRect,
   orientSize,
 } from "../../../app/imaging/decode/orientation";
 import { planReduction } from "../../../app/imaging/decode/planReduction";
 import {
+  getRelativeRect,
   isPixelCopy,
   roundRectOutward,
   scaleRect,
@@ -16,9 +18,8 @@ import { halvePixels, resizePixels } from "./resizePixels";
 // Chromium keeps each destination of copyTo alive until the next garbage collection, so there is only one.
 const stripWords = new Int32Array(2 ** 20);
 
-/** The RGBA words of a rect. A frame with subsampled chroma is read only from even coordinates. */
-async function copyPixels(videoFrame, { x, y, width, height }) {
-  const words = new Int32Array(width * height);
+/** Copies a rect of `videoFrame` to `words` as RGBA. A frame with subsampled chroma is read only from even coordinates. */
+async function copyFrameRect(videoFrame, { x, y, width, height }, words) {
   const stripWidth = width + (x % 2);
   const stripHeight = 2 * Math.floor(stripWords.length / stripWidth / 2);
   for (let top = y - (y % 2); top < y + height; top += stripHeight) {
@@ -34,6 +35,23 @@ async function copyPixels(videoFrame, { x, y, width, height }) {
       const start = (row - top) * stripWidth + (x % 2);
       words.set(stripWords.subarray(start, start + width), (row - y) * width);
     }
+  }
+}
+
+async function copyPixels(bands, rect) {
+  const words = new Int32Array(rect.width * rect.height);
+  for (const band of bands) {
+    const top = Math.max(rect.y, band.rect.y);
+    const bottom = Math.min(
+      rect.y + rect.height,
+      band.rect.y + band.rect.height,
+    );
+    if (top >= bottom) continue;
+    await copyFrameRect(
+      band.videoFrame,
+      getRelativeRect({ ...rect, y: top, height: bottom - top }, band.origin),
+      words.subarray((top - rect.y) * rect.width),
+    );
   }
   return words;
 }
@@ -71,10 +89,10 @@ function premultiplyPixels(words) {
   }
 }
 
-async function readStoredPixels(videoFrame, region, hasAlpha) {
+async function readStoredPixels(bands, region, hasAlpha) {
   const isCopy = isPixelCopy(region.rect, region.size);
   const { inputRect, halvingCount, reducedRect } = planReduction(region);
-  const words = await copyPixels(videoFrame, isCopy ? region.rect : inputRect);
+  const words = await copyPixels(bands, isCopy ? region.rect : inputRect);
   if (hasAlpha) premultiplyPixels(words);
   if (isCopy) return words;
 
@@ -83,27 +101,24 @@ async function readStoredPixels(videoFrame, region, hasAlpha) {
   return resizePixels(image, reducedRect, region.size);
 }
 
-/** The Raster of `region`, which is in the photo's upright pixels. Closes this thread's reference to the Frame. */
-export async function readFrameRegion({ frame, photo, region }) {
-  const { videoFrame, scale, orientation } = frame;
-  const toStored = invertMatrix(getOrientationMatrix(orientation, photo));
+/** The Raster of `region`, which is in the photo's upright pixels. Closes this thread's references to the Frame. */
+export async function readFrameRegion({ frame, region }) {
+  const { bands, scale, orientation, hasAlpha } = frame;
   const toFrameRect = (rect) =>
-    scaleRect(transformRect(rect, toStored), scale, scale);
+    scaleRect(getStoredRect(rect, frame), scale, scale);
   const storedRegion = {
     rect: toFrameRect(region.rect),
     bounds: roundRectOutward(toFrameRect(region.bounds)),
     size: orientSize(region.size, orientation),
   };
-  const words = await readStoredPixels(
-    videoFrame,
-    storedRegion,
-    photo.hasAlpha,
-  ).finally(() => videoFrame.close());
+  const words = await readStoredPixels(bands, storedRegion, hasAlpha).finally(
+    () => bands.forEach((band) => band.videoFrame.close()),
+  );
   return {
     pixels: new Uint8Array(
       orientPixels(words, region.size, orientation).buffer,
     ),
     ...region.size,
-    alphaType: photo.hasAlpha ? AlphaType.Premul : AlphaType.Opaque,
+    alphaType: hasAlpha ? AlphaType.Premul : AlphaType.Opaque,
   };
 }

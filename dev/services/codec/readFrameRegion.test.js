@@ -41,7 +41,8 @@ async function measureError({ orientation = 1, scale = 1, size }) {
     orientation,
     getColor,
   });
-  const { width: storedWidth } = await sharp(bytes).metadata();
+  const { width: storedWidth, height: storedHeight } =
+    await sharp(bytes).metadata();
   const videoFrame = createVideoFrame(
     await sharp(bytes)
       .resize(storedWidth * scale)
@@ -49,8 +50,18 @@ async function measureError({ orientation = 1, scale = 1, size }) {
   );
 
   const { pixels } = await readFrameRegion({
-    frame: { videoFrame, scale, orientation },
-    photo: PHOTO,
+    frame: {
+      ...PHOTO,
+      scale,
+      orientation,
+      bands: [
+        {
+          videoFrame,
+          origin: { x: 0, y: 0 },
+          rect: { y: 0, height: storedHeight * scale },
+        },
+      ],
+    },
     region: { rect: ODD_RECT, bounds: ODD_RECT, size },
   });
 

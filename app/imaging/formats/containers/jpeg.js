@@ -1,5 +1,10 @@
+import { readFrame } from "../../jpeg/readFrame";
 import { concatBytes, getPayload, matchesAscii, readUint } from "../bytes";
-import { JpegMarker, readAllJpegSegments } from "../jpegSegments";
+import {
+  JpegMarker,
+  readAllJpegSegments,
+  readJpegSegments,
+} from "../jpegSegments";
 
 /** The marker and leading signature that identify each kind of application segment. */
 export const JpegApplication = {
@@ -7,13 +12,11 @@ export const JpegApplication = {
   Exif: { marker: JpegMarker.APP1, signature: "Exif\0" },
   Xmp: { marker: JpegMarker.APP1, signature: "http://ns.adobe.com/xap/1.0/\0" },
   Icc: { marker: JpegMarker.APP2, signature: "ICC_PROFILE\0" },
-  Adobe: { marker: JpegMarker.APP14, signature: "Adobe" },
 };
 
 // Huffman-coded DCT frames. Arithmetic, lossless and hierarchical JPEG do not decode on every platform.
 const FRAME_MARKERS = [JpegMarker.SOF0, JpegMarker.SOF1, JpegMarker.SOF2];
 const COLOR_MODELS = { 1: "gray", 3: "rgb", 4: "cmyk" };
-const ADOBE_TRANSFORM_OFFSET = 6;
 
 export function findApplicationSegments(bytes, segments, application) {
   return segments.filter(
@@ -36,61 +39,45 @@ function joinIccPayloads(payloads) {
   return concatBytes(ordered.map((payload) => payload.subarray(2)));
 }
 
-function readComponents(frameData) {
-  return Array.from({ length: frameData[5] }, (_, index) => ({
-    id: frameData[6 + index * 3],
-    horizontalFactor: frameData[7 + index * 3] >> 4,
-    verticalFactor: frameData[7 + index * 3] & 0x0f,
-  }));
+function hasEndSignature(bytes) {
+  // Samsung's trailer ends with "SEFT". In a panorama it follows the scan with no EOI.
+  return ["\xff\xd9", "SEFT"].some((signature) =>
+    matchesAscii(bytes, bytes.length - signature.length, signature),
+  );
 }
 
-/** Whether three components hold R, G and B in place of YCbCr, by libjpeg's rules. */
-function isStoredAsRgb(components, jfifData, adobeData) {
-  if (components.length !== 3 || jfifData) return false;
-  if (adobeData) return adobeData[ADOBE_TRANSFORM_OFFSET] === 0;
-  return String.fromCharCode(...components.map(({ id }) => id)) === "RGB";
+function hasEnd(bytes) {
+  return (
+    hasEndSignature(bytes) ||
+    readAllJpegSegments(bytes).at(-1).marker === JpegMarker.EOI
+  );
 }
 
-function getMcuSize(components) {
-  // A single component is not interleaved, so its sampling factors have no effect.
-  if (components.length === 1) return { width: 8, height: 8 };
-  return {
-    width: 8 * Math.max(1, ...components.map((item) => item.horizontalFactor)),
-    height: 8 * Math.max(1, ...components.map((item) => item.verticalFactor)),
-  };
+/** Whether the `head` and `tail` of a JPEG say all that `readJpeg` needs, so that its scan need not be read. */
+export function canSkipJpegScan(head, tail) {
+  return (
+    readJpegSegments(head).at(-1)?.marker === JpegMarker.SOS &&
+    hasEndSignature(tail)
+  );
 }
 
 export function readJpeg(bytes) {
-  const segments = readAllJpegSegments(bytes);
+  const segments = readJpegSegments(bytes);
   const frame = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
   if (!frame) return null;
   const frameData = getPayload(bytes, frame);
-  const components = readComponents(frameData);
-  const colorModel = COLOR_MODELS[components.length];
   const bitsPerSample = frameData[0];
+  const colorModel = COLOR_MODELS[frameData[5]];
   if (!colorModel || bitsPerSample !== 8) return null;
 
   const readPayloads = (application) =>
     readApplicationPayloads(bytes, segments, application);
-  const [jfifData] = readPayloads(JpegApplication.Jfif);
-  const [adobeData] = readPayloads(JpegApplication.Adobe);
-  const scans = segments.filter(({ marker }) => marker === JpegMarker.SOS);
-  const hasCroppableBlocks =
-    frame.marker !== JpegMarker.SOF2 &&
-    scans.length === 1 &&
-    colorModel !== "cmyk" &&
-    !isStoredAsRgb(components, jfifData, adobeData);
-  // Samsung's panoramas omit EOI and go straight on to a trailer that ends with "SEFT".
-  const hasEnd =
-    segments[segments.length - 1].marker === JpegMarker.EOI ||
-    matchesAscii(bytes, bytes.length - 4, "SEFT");
-
   return {
     width: readUint(frameData, 3, 2),
     height: readUint(frameData, 1, 2),
     colorModel,
-    isComplete: scans.length > 0 && hasEnd,
-    mcuSize: hasCroppableBlocks ? getMcuSize(components) : null,
+    isComplete: segments.at(-1).marker === JpegMarker.SOS && hasEnd(bytes),
+    jpegFrame: frame.marker === JpegMarker.SOF2 ? null : readFrame(bytes),
     iccBytes: joinIccPayloads(readPayloads(JpegApplication.Icc)),
     // A padding byte follows the signature. Decoders accept any value there.
     exifBytes: readPayloads(JpegApplication.Exif)[0]?.subarray(1),

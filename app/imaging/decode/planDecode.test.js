@@ -4,7 +4,7 @@ import {
   readPixels,
 } from "../../../test/helpers/inspectImage";
 import { createPhoto } from "../../../test/helpers/photoFixtures";
-import { planTranscode } from "./planTranscode";
+import { planDecode } from "./planDecode";
 
 const JPEG_12_MP = {
   format: "jpeg",
@@ -26,7 +26,7 @@ it.each([
     8,
   ],
 ])("leaves %s to Skia", (_, photo, reduction) => {
-  expect(planTranscode(photo, { reduction })).toBeNull();
+  expect(planDecode(photo, { reduction }).transcode).toBeNull();
 });
 
 it.each([
@@ -61,7 +61,32 @@ it.each([
     { longSide: 2000, format: "png" },
   ],
 ])("has the system codec deliver %s", (_, photo, request, expectedPlan) => {
-  expect(planTranscode(photo, request)).toEqual(expectedPlan);
+  expect(planDecode(photo, request).transcode).toEqual(expectedPlan);
+});
+
+function describeJpeg(width, height, restartInterval) {
+  const jpegFrame = {
+    restartInterval,
+    mcuColumnCount: width / 16,
+    components: [{}],
+  };
+  return { ...JPEG_12_MP, width, height, jpegFrame };
+}
+
+it.each([
+  ["12 MP with restart markers", describeJpeg(4000, 3000, 250), 4, 1],
+  ["48 MP with restart markers", describeJpeg(8000, 6000, 500), 4.5, 4],
+  ["108 MP with none, at full size", describeJpeg(12000, 9000, 0), 1, 1],
+])("decodes %s in bands", (_, photo, reduction, divisor) => {
+  expect(planDecode(photo, { reduction }).bands).toEqual({ divisor });
+});
+
+it.each([
+  ["12 MP with no restart markers", describeJpeg(4000, 3000, 0), 1],
+  ["108 MP with none, reduced", describeJpeg(12000, 9000, 0), 4],
+  ["restart markers that rarely begin a row", describeJpeg(4000, 3000, 101), 1],
+])("does not decode %s in bands", (_, photo, reduction) => {
+  expect(planDecode(photo, { reduction }).bands).toBeNull();
 });
 
 it("saves the same crop through the system codec's reduced copy as through Skia", async () => {

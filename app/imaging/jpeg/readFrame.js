@@ -1,6 +1,10 @@
 import { JpegMarker, readJpegSegments } from "../formats/jpegSegments";
-import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
-import { isValidTable, MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
+import { BLOCK_LENGTH, BLOCK_SIDE } from "../jpeg/coefficientOrder";
+import {
+  isValidTable,
+  MAX_CODE_LENGTH,
+  TableClass,
+} from "../jpeg/huffmanTable";
 
 const MAX_BLOCKS_PER_MCU = 10;
 const SAMPLING_FACTORS = [1, 2, 4];

@@ -1,6 +1,6 @@
 import { JpegMarker } from "../formats/jpegSegments";
-import { BLOCK_LENGTH } from "./coefficientOrder";
-import { MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
+import { BLOCK_LENGTH } from "../jpeg/coefficientOrder";
+import { MAX_CODE_LENGTH, TableClass } from "../jpeg/huffmanTable";
 
 // "JFIF", version 1.1, square pixels, no thumbnail.
 const JFIF_PAYLOAD = [0x4a, 0x46, 0x49, 0x46, 0, 1, 1, 0, 0, 1, 0, 1, 0, 0];
@@ -29,7 +29,7 @@ function encodeHuffmanTable(table, tableClass, tableId) {
 }
 
 /** Everything before the scan of a baseline JPEG. The two chroma components share their Huffman tables. */
-export function writeHeader({ width, height, components }) {
+export function writeHeader({ width, height, components, restartInterval }) {
   "worklet";
   const quantizationTables = components.map(({ quantization }, index) => [
     index,
@@ -64,6 +64,9 @@ export function writeHeader({ width, height, components }) {
       frameComponents,
     ]),
     encodeSegment(JpegMarker.DHT, huffmanTables),
+    restartInterval
+      ? encodeSegment(JpegMarker.DRI, encodeUint16(restartInterval))
+      : [],
     encodeSegment(JpegMarker.SOS, [
       components.length,
       scanComponents,

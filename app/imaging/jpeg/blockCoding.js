@@ -5,6 +5,13 @@ import { BLOCK_LENGTH } from "./coefficientOrder";
 import { END_OF_BLOCK, SIXTEEN_ZEROS } from "./huffmanTable";
 import { writeBits } from "./scanBits";
 
+export const MAX_COEFFICIENT = 1023;
+
+export function isValidDc(value) {
+  "worklet";
+  return value >= -1 - MAX_COEFFICIENT && value <= MAX_COEFFICIENT;
+}
+
 export function packValue(value) {
   "worklet";
   const size = 32 - Math.clz32(value < 0 ? -value : value);
@@ -12,15 +19,12 @@ export function packValue(value) {
   return (bits << 4) | size;
 }
 
-export function decodeValue(bits, size) {
-  "worklet";
-  if (size === 0) return 0;
-  return bits >> (size - 1) ? bits : bits + 1 - (1 << size);
-}
-
 export function unpackValue(packedValue) {
   "worklet";
-  return decodeValue(packedValue >> 4, packedValue & 15);
+  const bits = packedValue >> 4;
+  const size = packedValue & 15;
+  if (size === 0) return 0;
+  return bits >> (size - 1) ? bits : bits + 1 - (1 << size);
 }
 
 export function writeDcDifference(writer, encodeTable, difference) {

@@ -1,7 +1,10 @@
 // A scan is held without its byte stuffing, as big-endian 32-bit words, so that any 32 bits cost
 // two loads. The conversions use built-in array methods, which Hermes runs natively.
 import { JpegMarker } from "../formats/jpegSegments";
+import { BLOCK_LENGTH } from "./coefficientOrder";
 
+// Ten blocks, at under 32 bits a coefficient.
+export const MAX_MCU_BIT_COUNT = 10 * BLOCK_LENGTH * 32;
 const RESTART_MARKER_COUNT = 8;
 
 // Reversing the bytes and then the words swaps the bytes within each word. Every supported CPU is little-endian.
@@ -11,42 +14,54 @@ function swapWordBytes(words) {
   return words.reverse();
 }
 
+/** The marker that follows restart interval `intervalIndex`. */
+export function getRestartMarker(intervalIndex) {
+  "worklet";
+  return JpegMarker.RST0 + (intervalIndex % RESTART_MARKER_COUNT);
+}
+
 /**
- * Reads the scan at `scanStart` as { words, intervalEnds }: the bit position at which each restart
- * interval ends. Returns null if the file ends first or a restart marker is out of sequence.
+ * Reads from `scanStart` to the end of `bytes`, or to the first marker that is not the next restart marker.
+ * Returns `words`, the bit position at which each restart interval ends, and whether it met any marker.
  */
 export function readScanBits(bytes, scanStart) {
   "worklet";
-  const unstuffed = new Uint8Array(bytes.length - scanStart + 8);
+  const stuffed = bytes.subarray(scanStart);
+  // The spare room lets a reader finish an MCU that runs past the last bit.
+  const words = new Int32Array(
+    Math.ceil(stuffed.length / 4 + MAX_MCU_BIT_COUNT / 32),
+  );
+  const scan = new Uint8Array(words.buffer, 0, stuffed.length);
+  scan.set(stuffed);
+
   const intervalEnds = [];
   let byteCount = 0;
-  let offset = scanStart;
-  for (;;) {
-    const markerOffset = bytes.indexOf(0xff, offset);
-    if (markerOffset === -1) return null;
-    unstuffed.set(bytes.subarray(offset, markerOffset), byteCount);
-    byteCount += markerOffset - offset;
-    offset = markerOffset;
-    while (bytes[offset] === 0xff) offset += 1;
-    const marker = bytes[offset++];
+  let offset = 0;
+  let marker;
+  do {
+    const markerOffset = scan.indexOf(0xff, offset);
+    const dataEnd = markerOffset === -1 ? scan.length : markerOffset;
+    scan.copyWithin(byteCount, offset, dataEnd);
+    byteCount += dataEnd - offset;
+    offset = dataEnd;
+    while (scan[offset] === 0xff) offset += 1;
+    marker = scan[offset++];
+    if (marker === 0) scan[byteCount++] = 0xff;
+    else intervalEnds.push(byteCount * 8);
+  } while (
+    marker === 0 ||
+    marker === getRestartMarker(intervalEnds.length - 1)
+  );
 
-    if (marker === 0) {
-      unstuffed[byteCount++] = 0xff;
-      continue;
-    }
-    const expectedMarker =
-      JpegMarker.RST0 + (intervalEnds.length % RESTART_MARKER_COUNT);
-    intervalEnds.push(byteCount * 8);
-    if (marker < JpegMarker.RST0 || marker > JpegMarker.RST7) break;
-    if (marker !== expectedMarker) return null;
-  }
-  // One spare word lets a reader peek past the last bit.
-  const words = new Int32Array(unstuffed.buffer, 0, (byteCount >> 2) + 2);
-  return { words: swapWordBytes(words), intervalEnds };
+  return {
+    words: swapWordBytes(words),
+    intervalEnds,
+    hasMarker: marker !== undefined,
+  };
 }
 
 /** The 32 bits at bit `position`. The shift is split because JavaScript takes `>>> 32` as `>>> 0`. */
-export function peekBits(words, position) {
+function peekBits(words, position) {
   "worklet";
   const index = position >>> 5;
   const shift = position & 31;
@@ -81,12 +96,29 @@ export function writeBits(writer, value, bitCount) {
 
 export function copyBits(writer, words, start, end) {
   "worklet";
-  let position = start;
-  for (; end - position > 32; position += 32) {
-    writeBits(writer, peekBits(words, position), 32);
+  const wordCount = (end - start) >> 5;
+  const target = writer.words;
+  const sourceShift = start & 31;
+  const targetShift = writer.position & 31;
+  let sourceIndex = start >> 5;
+  let targetIndex = writer.position >> 5;
+  // peekBits and writeBits, inlined: Hermes has no JIT compiler to remove the calls.
+  for (let count = wordCount; count > 0; count--) {
+    const bits =
+      (words[sourceIndex++] << sourceShift) |
+      ((words[sourceIndex] >>> 1) >> (31 - sourceShift));
+    target[targetIndex++] |= bits >>> targetShift;
+    target[targetIndex] = (bits << 1) << (31 - targetShift);
   }
-  const bitCount = end - position;
-  writeBits(writer, peekBits(words, position) >>> (32 - bitCount), bitCount);
+  writer.position += 32 * wordCount;
+
+  const bitCount = (end - start) & 31;
+  if (bitCount === 0) return;
+  writeBits(
+    writer,
+    peekBits(words, end - bitCount) >>> (32 - bitCount),
+    bitCount,
+  );
 }
 
 /** The file: `headerBytes`, the writer's bits with a zero stuffed after each 0xFF, and the end marker. */
