@@ -1,6 +1,7 @@
 // The Jest tests cover the phone's codec. These cover the browser's, and its workers.
 import sharp from "sharp";
 
+import { buildLargeJpeg } from "../helpers/buildLargeJpeg";
 import { readQuartersHeic } from "../helpers/heicFixture";
 import {
   getColorDistance,
@@ -75,6 +76,42 @@ test("a PNG holds exactly the decoded pixels of a mirrored JPEG", async ({
     await sharp(source, { autoOrient: true, ignoreIcc: true }).png().toBuffer(),
   );
   expect(getMeanDifference(saved, expected)).toBe(0);
+});
+
+for (const hasRestartMarkers of [false, true]) {
+  test(`a JPEG decodes exactly in bands (restart markers: ${hasRestartMarkers})`, async ({
+    page,
+  }) => {
+    const source = buildLargeJpeg({ hasRestartMarkers, orientation: 7 });
+    await openPhoto(page, source);
+
+    const saved = await readPixels(await savePhoto(page, { format: "PNG" }));
+
+    const expected = await sharp(source, { autoOrient: true }).png().toBuffer();
+    expect(getMeanDifference(saved, await readPixels(expected))).toBe(0);
+  });
+}
+
+test("a reduced decode of a Display P3 JPEG is the same in bands as in one piece", async ({
+  page,
+}) => {
+  async function saveAvatar({ progressive }) {
+    const source = sharp(buildLargeJpeg())
+      .withIccProfile("p3")
+      .resize(1643, 1643)
+      .jpeg({ progressive });
+    await openApp(page);
+    await openPhoto(page, await source.toBuffer());
+    await choosePreset(page, "X Avatar 1:1 400×400");
+    return readPixels(await savePhoto(page, SOCIAL_PNG));
+  }
+
+  const fromBands = await saveAvatar({ progressive: false });
+
+  // A progressive JPEG has the same coefficients, and is not split.
+  expect(
+    getMeanDifference(fromBands, await saveAvatar({ progressive: true })),
+  ).toBe(0);
 });
 
 test("Display P3 red becomes sRGB red in Social", async ({ page }) => {

@@ -13,8 +13,8 @@ function getSmoothCoefficients(componentIndex, column, row) {
   coefficients[0] = Math.round(
     120 * (Math.sin(column / 3 + componentIndex) + Math.sin(row / 2)),
   );
-  coefficients[1] = getRandomInteger(15) - 7;
-  coefficients[2] = getRandomInteger(15) - 7;
+  for (const index of [1, 2, 3, 5])
+    coefficients[index] = getRandomInteger(11) - 5;
   return coefficients;
 }
 
@@ -34,7 +34,7 @@ function encodeOrientationSegment(orientation) {
   );
 }
 
-/** A 2 MP JPEG whose coefficients are the same with and without a restart marker after each row. */
+/** A 2 MP JPEG of over 300 KB, whose coefficients are the same with and without a restart marker after each row. */
 export function buildLargeJpeg({
   hasRestartMarkers = false,
   orientation = 1,
