@@ -1,7 +1,7 @@
 import { createSharingCodec } from "./decode/createSharingCodec";
 import { disposePicture, loadPicture } from "./decode/loadPicture";
 import { exportSession } from "./export/exportSession";
-import { writeThumbnail } from "./export/writeThumbnail";
+import { createThumbnailUri, writeThumbnail } from "./export/thumbnails";
 import { importPhoto, readPhoto } from "./intake";
 import { importLogo, loadLogo } from "./logos";
 
@@ -16,6 +16,7 @@ export function createImaging(baseServices) {
     importLogo: (incomingFile) => importLogo(services, incomingFile),
     loadLogo: (logoPath) => loadLogo(services, logoPath),
     writeThumbnail: (request) => writeThumbnail(services, request),
+    createThumbnailUri: (request) => createThumbnailUri(services, request),
     exportSession: (request) => exportSession(services, request),
   };
 }

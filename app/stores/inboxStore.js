@@ -1,6 +1,5 @@
 import { without } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
-import { renderDataUri } from "../imaging/render/renderDataUri";
 import { getUserMessage } from "../utils/errors";
 import { findIncomingCountError } from "../utils/incomingCount";
 import { createSession } from "../utils/session";
@@ -23,13 +22,11 @@ export function countInboxItems({ queuedFiles, photos, failures }) {
 export function createInboxStore({ services, imaging, stores }) {
   async function renderThumbnail(photo, longSide) {
     const picture = await imaging.loadPicture(photo, longSide);
-    // At the picture's own size, drawing it needs no resampling on this thread.
-    const size = {
-      width: picture.image.width(),
-      height: picture.image.height(),
-    };
     try {
-      return renderDataUri(services.skia, picture, createSession(photo), size);
+      return await imaging.createThumbnailUri({
+        picture,
+        session: createSession(photo),
+      });
     } finally {
       imaging.disposePicture(picture);
     }

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 import { createTestServices } from "../../test/helpers/createTestServices";
+import { readImageInfo } from "../../test/helpers/inspectImage";
 import { createSolidPhoto } from "../../test/helpers/photoFixtures";
 import { createImaging } from "../imaging/createImaging";
 import { createStores } from "./createStores";
@@ -27,6 +28,13 @@ beforeEach(async () => {
 it("adds a second share to the first", async () => {
   await Promise.all([sharePhotos(1), sharePhotos(2)]);
   expect(getInbox().photos).toHaveLength(3);
+});
+
+it("gives a shared photo a thumbnail of its own shape", async () => {
+  await sharePhotos(1);
+  const [uri] = Object.values(getInbox().thumbnailUriByPath);
+  const bytes = Buffer.from(await (await fetch(uri)).arrayBuffer());
+  expect(await readImageInfo(bytes)).toMatchObject({ width: 256, height: 8 });
 });
 
 it("lists an unreadable file as a failure", async () => {
