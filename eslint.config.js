@@ -43,6 +43,7 @@ const PHONE_GLOBALS = [
   "clearTimeout",
   "queueMicrotask",
   "requestAnimationFrame",
+  "requestIdleCallback",
   "setInterval",
   "setTimeout",
 ];

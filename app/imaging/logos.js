@@ -19,8 +19,8 @@ export async function importLogo(services, incomingFile) {
     format: "png",
   };
   try {
-    await renderFiles(services, photo, session, ({ bytes }) =>
-      files.writeBytes(logoPath, bytes),
+    await renderFiles(services, photo, session, ({ parts }) =>
+      files.writeBytes(logoPath, ...parts),
     );
     return logoPath;
   } finally {

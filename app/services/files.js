@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { AppError, ErrorCode } from "../utils/errors";
+import { forEachSlice } from "./forEachSlice";
 import { isContentUri, SHARE_DIRECTORY_NAME } from "./incomingFiles";
 import { isStorageFullError } from "./storageErrors";
 
@@ -91,15 +92,15 @@ export function createFiles({ excludeFromBackup }) {
       }
     },
 
-    writeBytes: (path, bytes) =>
-      writeAtomically(path, (file) => {
-        file.write(bytes);
-        // Android makes one FileChannel.write call, which stops short without an error when the disk fills.
-        if (file.size !== bytes.byteLength) {
-          throw new AppError(
-            ErrorCode.StorageFull,
-            `Wrote ${file.size} of ${bytes.byteLength} bytes to path=${path}`,
-          );
+    writeBytes: (path, ...parts) =>
+      writeAtomically(path, async (file) => {
+        file.create({ overwrite: true });
+        // A handle, because appending with File.write crashes on iOS when the disk is full.
+        const handle = file.open(FileMode.WriteOnly);
+        try {
+          await forEachSlice(parts, (slice) => handle.writeBytes(slice));
+        } finally {
+          handle.close();
         }
       }),
 

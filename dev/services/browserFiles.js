@@ -1,5 +1,6 @@
 import { createStore, delMany, get, keys, set } from "idb-keyval";
 import { AppError, ErrorCode } from "../../app/utils/errors";
+import { createBlob } from "./createBlob";
 
 /** The files service on IndexedDB: one Blob for each relative path. */
 export function createBrowserFiles(standInStore) {
@@ -57,7 +58,8 @@ export function createBrowserFiles(standInStore) {
       return new Uint8Array(await blob.slice(start, end).arrayBuffer());
     },
 
-    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
+    writeBytes: async (path, ...parts) =>
+      writeBlob(path, await createBlob(parts)),
 
     async getFileSize(path) {
       const blob = await get(path, database);

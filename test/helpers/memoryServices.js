@@ -1,3 +1,4 @@
+import { concatBytes } from "../../app/imaging/formats/bytes";
 import { AppError, ErrorCode } from "../../app/utils/errors";
 
 /** The files service in memory. `bytesByPath` and `incomingBytesByUri` are open to tests. */
@@ -41,8 +42,8 @@ export function createMemoryFiles() {
     },
     readBytes: async (path) => getBytes(path).slice(),
     readRange: async (path, start, end) => getBytes(path).slice(start, end),
-    async writeBytes(path, bytes) {
-      bytesByPath.set(path, new Uint8Array(bytes));
+    async writeBytes(path, ...parts) {
+      bytesByPath.set(path, concatBytes(parts));
     },
     getFileSize: async (path) => bytesByPath.get(path)?.length ?? null,
     async deletePath(path) {

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { concatBytes } from "../../app/imaging/formats/bytes";
 import { probeImage } from "../../app/imaging/formats/probeImage";
 import { limitSize } from "../../app/imaging/rects";
 import { writeMetadata } from "../../app/imaging/metadata/writeMetadata";
@@ -66,12 +67,12 @@ async function transcodeBytes(sourceBytes, { longSide, format, getCropRect }) {
         : { compressionLevel: 1 },
     )
     .toBuffer();
-  const bytes = writeMetadata(new Uint8Array(encoded), {
+  const parts = writeMetadata(new Uint8Array(encoded), {
     metadata: header.metadata,
     policy: {},
     iccBytes: header.colorProfile?.iccBytes,
   });
-  return { bytes, decodedSize };
+  return { bytes: concatBytes(parts), decodedSize };
 }
 
 /**

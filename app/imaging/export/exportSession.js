@@ -1,6 +1,7 @@
 import { getSlideSize } from "../../utils/outputSize";
 import { countOutputFiles } from "../../utils/sizeSets";
 import { assertExportAllowed } from "../../utils/tierLimits";
+import { countBytes } from "../formats/bytes";
 import { getByteLimit } from "./encodeCanvas";
 import { getFileName } from "./fileName";
 import { renderFiles } from "./renderFiles";
@@ -27,18 +28,19 @@ export async function exportSession(
     });
   }
 
-  async function saveFile({ bytes, isLossless, ...output }) {
+  async function saveFile({ parts, isLossless, ...output }) {
     const path = `${EXPORT_DIRECTORY}/${getFileName({ ...output, photo, savedAt })}`;
-    await files.writeBytes(path, bytes);
+    const byteLength = countBytes(parts);
+    await files.writeBytes(path, ...parts);
     writtenPaths.push(path);
     savedFiles.push({
       path,
       assetId: await photoLibrary.savePhoto(path),
       presetId: output.session.presetId,
       ...getSlideSize(output.session),
-      byteLength: bytes.length,
+      byteLength,
       isLossless,
-      isOverByteLimit: bytes.length > getByteLimit(output.session),
+      isOverByteLimit: byteLength > getByteLimit(output.session),
     });
     reportProgress();
   }

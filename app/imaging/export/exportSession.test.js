@@ -1,5 +1,13 @@
+import {
+  joinBytes,
+  VIDEO_TRAILER,
+} from "../../../test/helpers/containerFixtures";
 import { createExportFixture } from "../../../test/helpers/exportFixture";
-import { readImageInfo, readTags } from "../../../test/helpers/inspectImage";
+import {
+  containsText,
+  readImageInfo,
+  readTags,
+} from "../../../test/helpers/inspectImage";
 import {
   createGpsPhoto,
   createQuartersPhoto,
@@ -47,6 +55,13 @@ describe.each([
     expect(
       (await exportTags({ metadataMode: "keepAll" })).latitude,
     ).toBeCloseTo(LOCATION.latitude);
+  });
+
+  it("holds nothing of a motion photo's video", async () => {
+    const motionPhoto = joinBytes(await createGpsPhoto(), VIDEO_TRAILER);
+    expect(
+      containsText(await fixture.exportBytes(motionPhoto, options), "+48.8584"),
+    ).toBe(false);
   });
 
   it("is empty in the Social tier, even with Keep location", async () => {

@@ -15,7 +15,7 @@ const CONCURRENT_FILE_COUNT = { original: 1, social: 2 };
 
 /**
  * Produces every file of `editSession` from at most one decode, and awaits
- * `onFile({ bytes, session, slideIndex, isLossless })` for each in order.
+ * `onFile({ parts, session, slideIndex, isLossless })` for each in order.
  */
 export async function renderFiles(services, photo, editSession, onFile) {
   const { codec, runner } = services;
@@ -52,13 +52,13 @@ export async function renderFiles(services, photo, editSession, onFile) {
       (await exportLosslessly(services, photo, output.session)) ??
       (await renderOutput(output));
     const policy = getMetadataPolicy(output.session);
-    const fileBytes = writeMetadata(bytes, {
+    const parts = writeMetadata(bytes, {
       metadata: photo.metadata,
       policy,
       iccBytes,
     });
     await previousDelivery;
-    await onFile({ ...output, isLossless, bytes: fileBytes });
+    await onFile({ ...output, isLossless, parts });
   }
 
   await mapConcurrently(

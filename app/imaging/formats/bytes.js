@@ -43,10 +43,13 @@ export function encodeAscii(text) {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
+export function countBytes(parts) {
+  return parts.reduce((sum, part) => sum + part.length, 0);
+}
+
 /** Joins byte arrays into a new array that spans its whole buffer. */
 export function concatBytes(parts) {
-  const byteLength = parts.reduce((sum, part) => sum + part.length, 0);
-  const result = new Uint8Array(byteLength);
+  const result = new Uint8Array(countBytes(parts));
   let offset = 0;
   for (const part of parts) {
     result.set(part, offset);

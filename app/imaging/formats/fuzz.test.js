@@ -102,11 +102,13 @@ it.each(FORMATS)(
       expect(removeColorProfile(bytes).length).toBeLessThanOrEqual(
         bytes.length,
       );
-      const savedBytes = writeMetadata(encodedBytes, {
-        metadata: photo.metadata,
-        policy: { keepCameraDate: true, keepLocation: false },
-        iccBytes: photo.colorProfile?.iccBytes,
-      });
+      const savedBytes = Buffer.concat(
+        writeMetadata(encodedBytes, {
+          metadata: photo.metadata,
+          policy: { keepCameraDate: true, keepLocation: false },
+          iccBytes: photo.colorProfile?.iccBytes,
+        }),
+      );
       expect(containsText(savedBytes, PLACE_NAME)).toBe(false);
       expect(Buffer.from(savedBytes).includes(GPS_POINTER_ENTRY)).toBe(false);
     }

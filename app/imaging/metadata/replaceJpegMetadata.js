@@ -1,6 +1,6 @@
 import { concatBytes, encodeAscii, encodeInteger } from "../formats/bytes";
 import { JpegApplication } from "../formats/containers/jpeg";
-import { JpegMarker, readAllJpegSegments } from "../formats/jpegSegments";
+import { JpegMarker, readJpegSegments } from "../formats/jpegSegments";
 
 // Version 1.01, square pixels, no thumbnail.
 const JFIF_DATA = [1, 1, 0, 0, 1, 0, 1, 0, 0];
@@ -22,14 +22,13 @@ function encodeIccSegments(iccBytes) {
   });
 }
 
-/** The segments that code the picture, each scan with its entropy-coded data. */
+/** The tables and headers that code the picture, and then everything from the first scan on. */
 function listImageParts(bytes) {
-  const segments = readAllJpegSegments(bytes);
-  return segments.flatMap(({ marker, start, end }, index) => {
-    if (marker >= JpegMarker.APP0) return [];
-    const partEnd = marker === JpegMarker.SOS ? segments[index + 1].start : end;
-    return [bytes.subarray(start, partEnd)];
-  });
+  return readJpegSegments(bytes)
+    .filter(({ marker }) => marker < JpegMarker.APP0)
+    .map(({ marker, start, end }) =>
+      bytes.subarray(start, marker === JpegMarker.SOS ? bytes.length : end),
+    );
 }
 
 /** Adds a profile, directly after SOI, to a JPEG that has none. */
@@ -41,15 +40,15 @@ export function insertJpegProfile(bytes, iccBytes) {
   ]);
 }
 
-/** Rebuilds a complete YCbCr or gray JPEG with only the given blocks, and nothing after EOI. */
+/** The parts of a YCbCr or gray JPEG whose header holds only the given blocks. */
 export function replaceJpegMetadata(bytes, { exifBytes, iccBytes }) {
-  return concatBytes([
-    [0xff, JpegMarker.SOI],
+  return [
+    Uint8Array.of(0xff, JpegMarker.SOI),
     encodeSegment(JpegApplication.Jfif, JFIF_DATA),
     ...(exifBytes
       ? [encodeSegment(JpegApplication.Exif, EXIF_PADDING, exifBytes)]
       : []),
     ...(iccBytes ? encodeIccSegments(iccBytes) : []),
     ...listImageParts(bytes),
-  ]);
+  ];
 }

@@ -22,16 +22,27 @@ function encodeIccChunk(iccBytes) {
   return encodePngChunk("iCCP", prefix, zlibSync(iccBytes));
 }
 
-/** Rebuilds a PNG from the chunks that code the picture and the given blocks. */
+/** An encoder writes a chunk every few kilobytes, and each part costs a call to the file system. */
+function mergeAdjacentRanges(ranges) {
+  const merged = [];
+  for (const { start, end } of ranges) {
+    if (merged.at(-1)?.end === start) merged.at(-1).end = end;
+    else merged.push({ start, end });
+  }
+  return merged;
+}
+
+/** The parts of a PNG that holds only the chunks that code the picture, and the given blocks. */
 export function replacePngMetadata(bytes, { exifBytes, iccBytes }) {
-  const [header, ...imageChunks] = readPngChunks(bytes)
-    .filter(({ type }) => IMAGE_CHUNK_TYPES.includes(type))
-    .map(({ start, end }) => bytes.subarray(start, end));
-  return concatBytes([
+  const [header, ...imageChunks] = readPngChunks(bytes).filter(({ type }) =>
+    IMAGE_CHUNK_TYPES.includes(type),
+  );
+  const getBytes = ({ start, end }) => bytes.subarray(start, end);
+  return [
     encodeAscii(PNG_SIGNATURE),
-    header,
+    getBytes(header),
     ...(iccBytes ? [encodeIccChunk(iccBytes)] : []),
     ...(exifBytes ? [encodePngChunk("eXIf", exifBytes)] : []),
-    ...imageChunks,
-  ]);
+    ...mergeAdjacentRanges(imageChunks).map(getBytes),
+  ];
 }

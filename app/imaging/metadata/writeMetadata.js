@@ -25,8 +25,9 @@ function buildExif(tags, { keepCameraDate, keepLocation }) {
 }
 
 /**
- * Returns a copy of an encoded JPEG or PNG whose only metadata is the profile `iccBytes` (or none) and
- * the tags of `metadata` that `policy` ({ keepCameraDate, keepLocation }) allows.
+ * Takes a JPEG or PNG as an encoder wrote it, never a user's file. Returns the parts of a file whose only metadata is
+ * the profile `iccBytes` (or none) and the tags of `metadata` that `policy` ({ keepCameraDate, keepLocation }) allows.
+ * The parts share `encodedBytes`, because copying a large file would block the interface.
  */
 export function writeMetadata(
   encodedBytes,
