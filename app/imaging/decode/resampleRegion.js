@@ -1,7 +1,12 @@
 // Skia's filters do not widen with the reduction, so one pass would alias. A region is therefore
 // halved until the reduction is small, low-pass filtered, and only then sampled with a cubic filter.
 import { createCopyPaint, drawToImage } from "../raster";
-import { getReduction, getRelativeRect, isPixelCopy } from "../rects";
+import {
+  getReduction,
+  getRelativeRect,
+  isPixelCopy,
+  scaleSize,
+} from "../rects";
 import { createLinearShader } from "../render/drawImage";
 import { withResources } from "../render/resourceScope";
 import { MipmapMode, TileMode } from "../render/skiaEnums";
@@ -68,16 +73,15 @@ export function resampleRegion(Skia, { pieces, rect, bounds, size }) {
       filtered = track(halveImage(Skia, filtered));
     }
     const reduction = getReduction({ rect: filteredRect, size });
+    // The usual case of a working copy. The two passes below would give the same pixels.
+    if (isPixelCopy(filteredRect, scaleSize(size, 2))) {
+      const averagingShader = createLinearShader(filtered, MipmapMode.None);
+      return sampleShader(Skia, averagingShader, filteredRect, size);
+    }
     if (reduction >= MIN_LOW_PASS_REDUCTION) {
       filtered = track(lowPassImage(Skia, filtered, reduction));
       filteredRect = getRelativeRect(filteredRect, LOW_PASS_ORIGIN);
     }
-    if (isPixelCopy(filteredRect, size))
-      return copyRect(
-        Skia,
-        [{ image: filtered, rect: { x: 0, y: 0 } }],
-        filteredRect,
-      );
     const shader = createCubicShader(filtered, getSamplingSharpness(reduction));
     return sampleShader(Skia, shader, filteredRect, size);
   });

@@ -76,6 +76,22 @@ it.each([4000, 2400, 1600])(
   },
 );
 
+it("averages each 2×2 pixels when it reduces exactly twice", async () => {
+  const getColor = (x, y) => [40 * x, 40 * y, 0];
+  const source = await createPhoto({
+    width: 6,
+    height: 6,
+    format: "png",
+    getColor,
+  });
+  const { data } = resampleFile(
+    source,
+    { width: 2, height: 1 },
+    { x: 1, y: 3, width: 4, height: 2 },
+  );
+  expect([...data]).toEqual([60, 140, 0, 255, 140, 140, 0, 255]);
+});
+
 it("saves one-pixel stripes as an even gray in the Social tier", async () => {
   const { exportBytes } = await createExportFixture();
   const stripes = await createStripesPhoto({
