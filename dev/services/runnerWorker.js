@@ -35,10 +35,11 @@ function listBuffers(value) {
 }
 
 function isOpaque({ pixels }) {
-  for (let offset = 3; offset < pixels.length; offset += 4) {
-    if (pixels[offset] !== 255) return false;
-  }
-  return true;
+  const words = new Int32Array(pixels.buffer);
+  let commonBits = -1;
+  for (let index = 0; index < words.length; index += 1)
+    commonBits &= words[index];
+  return commonBits >>> 24 === 0xff;
 }
 
 /** Unpremultiplied, for the browser's canvas. Converting is slow, and changes nothing in an opaque image. */

@@ -1,4 +1,4 @@
-import { once, range } from "es-toolkit";
+import { Mutex, once, range } from "es-toolkit";
 
 import { getMetadataPolicy } from "../../utils/metadataPolicy";
 import { getSlideSize } from "../../utils/outputSize";
@@ -23,6 +23,8 @@ export async function renderFiles(services, photo, editSession, onFile) {
   const outputs = sessions.flatMap((session) =>
     range(session.slideCount).map((slideIndex) => ({ session, slideIndex })),
   );
+  // Files that were drawn together would also be encoded together, with the other runtimes idle.
+  const drawingMutex = new Mutex();
   let scene = null;
   let drawnCount = 0;
   let lastDelivery = null;
@@ -36,7 +38,10 @@ export async function renderFiles(services, photo, editSession, onFile) {
     await loadScene();
     const encoder = await codec.createEncoder(getSlideSize(output.session));
     try {
-      await renderSlide({ ...output, runner, scene, encoder });
+      await drawingMutex.acquire();
+      await renderSlide({ ...output, runner, scene, encoder }).finally(() =>
+        drawingMutex.release(),
+      );
       drawnCount += 1;
       // Encoding takes memory of its own, so the source is released first.
       if (drawnCount === outputs.length) closeSource();

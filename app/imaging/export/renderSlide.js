@@ -5,7 +5,13 @@ import { mapOnRunner } from "../runner/mapConcurrently";
 import { getTileRegion, splitIntoTiles } from "./planTiles";
 
 /** Draws one file of `session` into `encoder`, tile by tile. Slides are rects of one canvas, so they join exactly. */
-export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
+export async function renderSlide({
+  runner,
+  scene,
+  session,
+  slideIndex,
+  encoder,
+}) {
   const slideSize = getSlideSize(session);
   const sourceRect = getSizeRect({
     width: session.sourceWidth,
@@ -29,7 +35,7 @@ export function renderSlide({ runner, scene, session, slideIndex, encoder }) {
     await encoder.writeTile(tile, getRelativeRect(tileRect, slideRect));
   }
 
-  return mapOnRunner(
+  await mapOnRunner(
     runner,
     splitIntoTiles(slideRect, runner.runtimeCount),
     drawTile,

@@ -9,7 +9,7 @@ import { findRestartRowCount, openRestartCutter } from "./restartCutter";
 // Below this, the extra jobs cost more than they save.
 const MIN_PHOTO_PIXELS = 2_000_000;
 // Bounds what each runtime decodes at once.
-const MAX_BAND_PIXELS = 4_000_000;
+const MAX_BAND_PIXELS = 2_000_000;
 
 export function canSplitJpeg({ jpegFrame, width, height }) {
   if (!jpegFrame || width * height < MIN_PHOTO_PIXELS) return false;

@@ -18,8 +18,13 @@ import { halvePixels, resizePixels } from "./resizePixels";
 // Chromium keeps each destination of copyTo alive until the next garbage collection, so there is only one.
 const stripWords = new Int32Array(2 ** 20);
 
-/** Copies a rect of `videoFrame` to `words` as RGBA. A frame with subsampled chroma is read only from even coordinates. */
-async function copyFrameRect(videoFrame, { x, y, width, height }, words) {
+/** Copies a rect of `videoFrame` to `words`. A frame with subsampled chroma is read only from even coordinates. */
+async function copyFrameRect(
+  videoFrame,
+  { x, y, width, height },
+  format,
+  words,
+) {
   const stripWidth = width + (x % 2);
   const stripHeight = 2 * Math.floor(stripWords.length / stripWidth / 2);
   for (let top = y - (y % 2); top < y + height; top += stripHeight) {
@@ -30,7 +35,7 @@ async function copyFrameRect(videoFrame, { x, y, width, height }, words) {
       width: stripWidth,
       height: bottom - top,
     };
-    await videoFrame.copyTo(stripWords, { rect, format: "RGBA" });
+    await videoFrame.copyTo(stripWords, { rect, format });
     for (let row = Math.max(top, y); row < bottom; row += 1) {
       const start = (row - top) * stripWidth + (x % 2);
       words.set(stripWords.subarray(start, start + width), (row - y) * width);
@@ -38,7 +43,7 @@ async function copyFrameRect(videoFrame, { x, y, width, height }, words) {
   }
 }
 
-async function copyPixels(bands, rect) {
+async function copyPixels(bands, rect, format) {
   const words = new Int32Array(rect.width * rect.height);
   for (const band of bands) {
     const top = Math.max(rect.y, band.rect.y);
@@ -50,6 +55,7 @@ async function copyPixels(bands, rect) {
     await copyFrameRect(
       band.videoFrame,
       getRelativeRect({ ...rect, y: top, height: bottom - top }, band.origin),
+      format,
       words.subarray((top - rect.y) * rect.width),
     );
   }
@@ -89,16 +95,30 @@ function premultiplyPixels(words) {
   }
 }
 
-async function readStoredPixels(bands, region, hasAlpha) {
-  const isCopy = isPixelCopy(region.rect, region.size);
-  const { inputRect, halvingCount, reducedRect } = planReduction(region);
-  const words = await copyPixels(bands, isCopy ? region.rect : inputRect);
-  if (hasAlpha) premultiplyPixels(words);
-  if (isCopy) return words;
+function swapRedAndBlue(words) {
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    words[index] =
+      (word & 0xff00ff00) | ((word & 0xff) << 16) | ((word >> 16) & 0xff);
+  }
+  return words;
+}
 
+async function readStoredPixels(bands, region, hasAlpha) {
+  async function readRect(rect, format) {
+    const words = await copyPixels(bands, rect, format);
+    if (hasAlpha) premultiplyPixels(words);
+    return words;
+  }
+  if (isPixelCopy(region.rect, region.size))
+    return readRect(region.rect, "RGBA");
+
+  // The decoder's own channel order copies three times as fast, and the reduced pixels are fewer to reorder.
+  const { inputRect, halvingCount, reducedRect } = planReduction(region);
+  const words = await readRect(inputRect, "BGRA");
   let image = { words, width: inputRect.width, height: inputRect.height };
   for (let step = 0; step < halvingCount; step += 1) image = halvePixels(image);
-  return resizePixels(image, reducedRect, region.size);
+  return swapRedAndBlue(resizePixels(image, reducedRect, region.size));
 }
 
 /** The Raster of `region`, which is in the photo's upright pixels. Closes this thread's references to the Frame. */

@@ -14,14 +14,19 @@ const ODD_RECT = { x: 31, y: 17, width: 255, height: 205 };
 /** A VideoFrame with subsampled chroma, which copies only whole pixels from even coordinates. */
 function createVideoFrame(bytes) {
   return {
-    async copyTo(words, { rect: { x, y, width, height } }) {
+    async copyTo(words, { rect: { x, y, width, height }, format }) {
       expect([x % 2, y % 2]).toEqual([0, 0]);
       const pixels = await sharp(bytes)
         .extract({ left: x, top: y, width, height })
         .ensureAlpha()
         .raw()
         .toBuffer();
-      new Uint8Array(words.buffer).set(pixels);
+      const channelOrder = [...format].map((name) => "RGBA".indexOf(name));
+      new Uint8Array(words.buffer).set(
+        pixels.map(
+          (_, index) => pixels[index - (index % 4) + channelOrder[index % 4]],
+        ),
+      );
     },
     close() {},
   };

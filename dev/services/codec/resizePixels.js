@@ -17,6 +17,8 @@ const CLAMPED_VALUES = Uint8ClampedArray.from(
   (_, index) => index - OVERSHOOT,
 );
 const TAP_GROUP_SIZE = 4;
+// The widest filter would have a ninth tap, whose weight is too small to pay for a third group.
+const MAX_TAP_COUNT = 2 * TAP_GROUP_SIZE;
 
 /** Keys' cubic convolution kernel. */
 function getKernelWeight(distance) {
@@ -31,6 +33,7 @@ function createFilter({ start, length, inputLength, outputLength }) {
   const kernelScale = Math.max(1, step);
   const tapCount = Math.min(
     inputLength,
+    MAX_TAP_COUNT,
     Math.round(2 * FILTER_RADIUS * kernelScale),
   );
   const firstIndexes = new Int32Array(outputLength);
