@@ -10,6 +10,9 @@ const DISK_FULL_MESSAGE = Platform.select({
   android: "java.io.IOException: No space left on device",
 });
 
+// React Native provides this on a phone, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
 const excludeFromBackup = jest.fn();
 const files = createFiles({ excludeFromBackup });
 

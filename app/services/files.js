@@ -3,6 +3,7 @@ import { AppError, ErrorCode } from "../utils/errors";
 import { forEachSlice } from "./forEachSlice";
 import { isContentUri, SHARE_DIRECTORY_NAME } from "./incomingFiles";
 import { isStorageFullError } from "./storageErrors";
+import { waitUntilIdle } from "./waitUntilIdle";
 
 // The cache directories where libraries and local modules leave copies of photos.
 const INCOMING_DIRECTORY_NAMES = [
@@ -83,6 +84,8 @@ export function createFiles({ excludeFromBackup }) {
 
     /** The bytes from offset `start` up to `end` or the end of the file. */
     async readRange(path, start, end) {
+      // A handle reads synchronously, and callers ask for several ranges at once.
+      await waitUntilIdle();
       const handle = getExistingFile(path).open(FileMode.ReadOnly);
       try {
         handle.offset = start;

@@ -1,12 +1,6 @@
-const SLICE_BYTE_COUNT = 4 * 1024 * 1024;
-const IDLE_TIMEOUT_MS = 10;
+import { waitUntilIdle } from "./waitUntilIdle";
 
-// Not a timer, because Android stops timers while the app is in the background.
-function waitUntilIdle() {
-  return new Promise((resolve) =>
-    requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }),
-  );
-}
+const SLICE_BYTE_COUNT = 4 * 1024 * 1024;
 
 /** Passes the bytes of `parts` to the synchronous `writeSlice`, and lets the interface run between the slices of a large part. */
 export async function forEachSlice(parts, writeSlice) {

@@ -4,6 +4,8 @@ import { getStoredRect } from "./orientation";
 
 // A decoder interpolates chroma from the neighboring MCUs, so a band decodes exactly only together with them.
 const CONTEXT_MARGIN = 1;
+// Bounds what each runtime holds at full size.
+const MAX_BAND_PIXELS = 2_000_000;
 
 /**
  * Decodes the MCUs that hold the upright `bounds` of a JPEG, in bands on every runtime. `decodeBand` is given each
@@ -19,21 +21,23 @@ export async function decodeJpegBands(
     alignRect(getStoredRect(bounds, photo), mcuSize),
     getSizeRect(jpegFrame),
   );
+  const request = {
+    photo,
+    rect,
+    margin: CONTEXT_MARGIN,
+    maxBandPixels: MAX_BAND_PIXELS,
+  };
+
   const openBands = [];
-  let isComplete = false;
+  let bands = null;
   try {
-    const bands = await mapJpegBands(
-      services,
-      { photo, rect, margin: CONTEXT_MARGIN },
-      async (band) => {
-        const decodedBand = await decodeBand(band);
-        if (decodedBand) openBands.push(decodedBand);
-        return decodedBand;
-      },
-    );
-    isComplete = !bands.includes(null);
-    return isComplete ? bands : null;
+    bands = await mapJpegBands(services, request, async (band) => {
+      const decodedBand = await decodeBand(band);
+      if (decodedBand) openBands.push(decodedBand);
+      return decodedBand;
+    });
+    return bands;
   } finally {
-    if (!isComplete) openBands.forEach(closeBand);
+    if (!bands) openBands.forEach(closeBand);
   }
 }

@@ -15,5 +15,8 @@ export function findScanMarkers(Skia, { bytes, baseOffset }) {
     }
     offset = bytes.indexOf(0xff, offset + 1);
   }
-  return { markers, offsets };
+  return {
+    markers: Uint8Array.from(markers),
+    offsets: Int32Array.from(offsets),
+  };
 }

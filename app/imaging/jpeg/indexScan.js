@@ -26,8 +26,8 @@ function createSection({ words, positions, predictors }, entry) {
   return { firstMcuIndex: entry.mcuIndex, mcuCount, words, getBoundary };
 }
 
-/** Finds every MCU of a JPEG that has no restart markers. Returns Sections, or null if the scan is damaged. */
-export async function indexScan({ files, runner }, photo) {
+/** Sections that hold the first `mcuRowCount` rows of a JPEG with no restart markers, or null if those are damaged. */
+export async function indexScan({ files, runner }, photo, mcuRowCount) {
   const frame = photo.jpegFrame;
 
   async function indexRange(range, knownStart) {
@@ -60,8 +60,7 @@ export async function indexScan({ files, runner }, photo) {
     sections.push(section);
 
     const exit = section.getBoundary(section.firstMcuIndex + section.mcuCount);
-    if (exit.mcuIndex >= frame.mcuColumnCount * frame.mcuRowCount)
-      return sections;
+    if (exit.mcuIndex >= frame.mcuColumnCount * mcuRowCount) return sections;
     if (chunk.overlapStart === null || exit.position < chunk.overlapStart)
       break;
     entry = { ...exit, position: exit.position - chunk.overlapStart };

@@ -2,6 +2,8 @@ import { range } from "es-toolkit";
 
 import { indexScan } from "./indexScan";
 import { createFrame } from "./readFrame";
+import { sliceWords } from "./scanBits";
+import { joinRuns } from "./writeRuns";
 
 /** The words of `section` that hold MCUs of `mcuRanges`, with a Run for each range, or null if it holds none. */
 function cutSection(section, mcuRanges, scanIndex) {
@@ -15,24 +17,22 @@ function cutSection(section, mcuRanges, scanIndex) {
     .map((pair) => pair.map(getBoundary));
   if (boundaryPairs.length === 0) return null;
 
-  const firstWordIndex = boundaryPairs[0][0].position >> 5;
-  const lastWordIndex = boundaryPairs.at(-1)[1].position >> 5;
+  const wordStart = boundaryPairs[0][0].position & ~31;
   return {
-    // A reader loads the word after the one that it is in.
-    words: words.slice(firstWordIndex, lastWordIndex + 2),
+    words: sliceWords(words, wordStart, boundaryPairs.at(-1)[1].position),
     runs: boundaryPairs.map(([start, end]) => ({
       scanIndex,
-      start: start.position - 32 * firstWordIndex,
-      end: end.position - 32 * firstWordIndex,
+      start: start.position - wordStart,
+      end: end.position - wordStart,
       startPredictors: start.predictors,
       endPredictors: end.predictors,
     })),
   };
 }
 
-/** The Cutter of a JPEG that has no restart markers, or null if its scan is damaged. */
-export async function openIndexedCutter(services, photo) {
-  const sections = await indexScan(services, photo);
+/** The Cutter of a JPEG that has no restart markers, or null if its first `mcuRowCount` rows are damaged. */
+export async function openIndexedCutter(services, photo, mcuRowCount) {
+  const sections = await indexScan(services, photo, mcuRowCount);
   if (!sections) return null;
   const { components, mcuWidth, mcuHeight, mcuColumnCount } = photo.jpegFrame;
 
@@ -50,7 +50,7 @@ export async function openIndexedCutter(services, photo) {
       scans.push(cut.words);
       runs.push(...cut.runs);
     }
-    return services.runner.run("writeRuns", { frame, scans, runs });
+    return joinRuns(services.runner, { frame, scans, runs });
   }
 
   return { cellSize: { width: mcuWidth, height: mcuHeight }, cutRect };

@@ -8,8 +8,6 @@ import { findRestartRowCount, openRestartCutter } from "./restartCutter";
 
 // Below this, the extra jobs cost more than they save.
 const MIN_PHOTO_PIXELS = 2_000_000;
-// Bounds what each runtime decodes at once.
-const MAX_BAND_PIXELS = 2_000_000;
 
 export function canSplitJpeg({ jpegFrame, width, height }) {
   if (!jpegFrame || width * height < MIN_PHOTO_PIXELS) return false;
@@ -23,9 +21,9 @@ export function canSplitJpeg({ jpegFrame, width, height }) {
   );
 }
 
-function splitIntoBands(rect, cellSize, runtimeCount) {
+function splitIntoBands(rect, { cellSize, maxBandPixels, runtimeCount }) {
   const { x, y, width, height } = alignRect(rect, cellSize);
-  const bandCount = countJobs(width * height, MAX_BAND_PIXELS, runtimeCount);
+  const bandCount = countJobs(width * height, maxBandPixels, runtimeCount);
   return splitInterval(
     y / cellSize.height,
     height / cellSize.height,
@@ -46,27 +44,41 @@ function splitIntoBands(rect, cellSize, runtimeCount) {
 /**
  * Splits `rect` of a JPEG into horizontal bands, and calls `processBand({ bytes, fileRect, rect })` for several
  * at once. `bytes` is a JPEG of `fileRect`, which holds the band's `rect` and `margin` pixels around it.
- * All rects are in stored pixels. Resolves to the results from top to bottom, with null for a damaged part.
+ * All rects are in stored pixels. Resolves to the results from top to bottom, or to null if the file is damaged or
+ * any result is null.
  */
 export async function mapJpegBands(
   services,
-  { photo, rect, margin },
+  { photo, rect, margin, maxBandPixels },
   processBand,
 ) {
-  const { jpegFrame } = photo;
   const { runner } = services;
-  const openCutter =
-    jpegFrame.restartInterval === 0 ? openIndexedCutter : openRestartCutter;
-  const cutter = await openCutter(services, photo);
-  if (!cutter) return [null];
+  const { jpegFrame } = photo;
+  const frameRect = getSizeRect(jpegFrame);
+  const bottom = Math.min(rect.y + rect.height + margin, frameRect.height);
+  const cutter =
+    jpegFrame.restartInterval === 0
+      ? await openIndexedCutter(
+          services,
+          photo,
+          Math.ceil(bottom / jpegFrame.mcuHeight),
+        )
+      : await openRestartCutter(services, photo);
+  if (!cutter) return null;
 
-  const bandRects = splitIntoBands(rect, cutter.cellSize, runner.runtimeCount);
-  return mapOnRunner(runner, bandRects, async (bandRect) => {
+  const { cellSize, cutRect } = cutter;
+  const bandRects = splitIntoBands(rect, {
+    cellSize,
+    maxBandPixels,
+    runtimeCount: runner.runtimeCount,
+  });
+  const results = await mapOnRunner(runner, bandRects, async (bandRect) => {
     const fileRect = clampRect(
-      alignRect(roundRectOutward(bandRect, margin), cutter.cellSize),
-      getSizeRect(jpegFrame),
+      alignRect(roundRectOutward(bandRect, margin), cellSize),
+      frameRect,
     );
-    const bytes = await cutter.cutRect(fileRect);
+    const bytes = await cutRect(fileRect);
     return bytes && processBand({ bytes, fileRect, rect: bandRect });
   });
+  return results.includes(null) ? null : results;
 }

@@ -22,7 +22,7 @@ function listBands(bytes, rect) {
   const { services, photo } = storeJpeg(bytes);
   return mapJpegBands(
     services,
-    { photo, rect, margin: 1 },
+    { photo, rect, margin: 1, maxBandPixels: 20_000 },
     async (band) => band,
   );
 }
@@ -105,7 +105,7 @@ describe("the number of times that a chunk is indexed", () => {
     const runJob = jest.spyOn(services.runner, "run");
     await mapJpegBands(
       services,
-      { photo, rect: INNER_RECT, margin: 0 },
+      { photo, rect: INNER_RECT, margin: 0, maxBandPixels: 20_000 },
       async () => true,
     );
     return runJob.mock.calls.filter(([jobName]) => jobName === "indexChunk")
@@ -124,7 +124,7 @@ describe("the number of times that a chunk is indexed", () => {
 test("a restart marker out of sequence is refused", async () => {
   const source = Buffer.from(buildJpeg({ ...SIZE, restartInterval: 25 }));
   source[source.indexOf(Buffer.from([0xff, 0xd1])) + 1] = 0xd2;
-  expect(await listBands(source, INNER_RECT)).toContain(null);
+  expect(await listBands(source, INNER_RECT)).toBeNull();
 });
 
 test("a damaged scan is either refused or split into the pixels that libjpeg decodes from it", async () => {
@@ -138,9 +138,8 @@ test("a damaged scan is either refused or split into the pixels that libjpeg dec
       mutateBytes(source.subarray(scanStart), getRandomInteger),
     ]);
     const bands = await listBands(damaged, INNER_RECT);
-    const isRefused = bands.includes(null);
-    counts[isRefused ? "refused" : "split"] += 1;
-    if (isRefused) continue;
+    counts[bands ? "split" : "refused"] += 1;
+    if (!bands) continue;
     const expected = await decodeRect(damaged, INNER_RECT, "none");
     expect(Buffer.compare(await decodeBands(bands), expected)).toBe(0);
   }

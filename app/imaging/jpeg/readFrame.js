@@ -1,10 +1,6 @@
 import { JpegMarker, readJpegSegments } from "../formats/jpegSegments";
-import { BLOCK_LENGTH, BLOCK_SIDE } from "../jpeg/coefficientOrder";
-import {
-  isValidTable,
-  MAX_CODE_LENGTH,
-  TableClass,
-} from "../jpeg/huffmanTable";
+import { BLOCK_LENGTH, BLOCK_SIDE } from "./coefficientOrder";
+import { isValidTable, MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
 
 const MAX_BLOCKS_PER_MCU = 10;
 const SAMPLING_FACTORS = [1, 2, 4];
@@ -36,9 +32,10 @@ function readHuffmanTables(payloads) {
       const table = [];
       offset += 1 + MAX_CODE_LENGTH;
       for (let length = 1; length <= MAX_CODE_LENGTH; length++) {
-        for (let count = payload[start + length]; count > 0; count--) {
-          table.push({ symbol: payload[offset++], length });
-        }
+        const end = offset + payload[start + length];
+        for (const symbol of payload.subarray(offset, end))
+          table.push({ symbol, length });
+        offset = end;
       }
       const isValid =
         offset <= payload.length && isValidTable(table, payload[start] >> 4);

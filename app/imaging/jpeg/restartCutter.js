@@ -30,12 +30,12 @@ async function findIntervalEnds({ files, runner }, photo) {
   const intervalCount = Math.ceil(
     (mcuColumnCount * mcuRowCount) / restartInterval,
   );
-  const markers = chunks.flatMap((chunk) => chunk.markers);
+  const markers = concatBytes(chunks.map((chunk) => chunk.markers));
   const isInSequence = markers
     .slice(0, intervalCount - 1)
     .every((marker, index) => marker === getRestartMarker(index));
   return isInSequence && markers.length >= intervalCount
-    ? chunks.flatMap((chunk) => chunk.offsets)
+    ? chunks.flatMap((chunk) => Array.from(chunk.offsets))
     : null;
 }
 

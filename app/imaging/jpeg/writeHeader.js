@@ -1,6 +1,6 @@
 import { JpegMarker } from "../formats/jpegSegments";
-import { BLOCK_LENGTH } from "../jpeg/coefficientOrder";
-import { MAX_CODE_LENGTH, TableClass } from "../jpeg/huffmanTable";
+import { BLOCK_LENGTH } from "./coefficientOrder";
+import { MAX_CODE_LENGTH, TableClass } from "./huffmanTable";
 
 // "JFIF", version 1.1, square pixels, no thumbnail.
 const JFIF_PAYLOAD = [0x4a, 0x46, 0x49, 0x46, 0, 1, 1, 0, 0, 1, 0, 1, 0, 0];

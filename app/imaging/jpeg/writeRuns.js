@@ -9,9 +9,41 @@ import { writeHeader } from "./writeHeader";
 // The DC differences of three components, at under 32 bits each.
 const MAX_ADDED_BIT_COUNT = 3 * 32;
 
-/** Job: the JPEG of `frame` whose MCUs are `runs` of `scans`, or null if a DC value is out of range. */
-export function writeRuns(Skia, { frame, scans, runs }) {
+const POSITION_FIELD_COUNT = 3;
+
+/** Resolves to the JPEG of `frame` whose MCUs are `runs` of `scans`, or to null if a DC value is out of range. */
+export function joinRuns(runner, { frame, scans, runs }) {
+  // One typed array, because a worklet runtime is sent any other value by value.
+  const runFields = Int32Array.from(
+    runs.flatMap((run) => [
+      run.scanIndex,
+      run.start,
+      run.end,
+      ...run.startPredictors,
+      ...run.endPredictors,
+    ]),
+  );
+  return runner.run("writeRuns", { frame, scans, runFields });
+}
+
+function unpackRuns(runFields, componentCount) {
   "worklet";
+  const fieldCount = POSITION_FIELD_COUNT + 2 * componentCount;
+  return Array.from({ length: runFields.length / fieldCount }, (_, index) => {
+    const [scanIndex, start, end, ...predictors] = runFields.subarray(
+      index * fieldCount,
+      (index + 1) * fieldCount,
+    );
+    const startPredictors = predictors.slice(0, componentCount);
+    const endPredictors = predictors.slice(componentCount);
+    return { scanIndex, start, end, startPredictors, endPredictors };
+  });
+}
+
+/** Job: the work of `joinRuns`. */
+export function writeRuns(Skia, { frame, scans, runFields }) {
+  "worklet";
+  const runs = unpackRuns(runFields, frame.components.length);
   // A DC table is so short that completing it changes none of its codes.
   const components = frame.components.map((component) => ({
     ...component,

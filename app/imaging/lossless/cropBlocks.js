@@ -21,6 +21,13 @@ function getMcuSpan(start, length, isReversed, mcuLength, imageLength) {
   };
 }
 
+export function createCroppedFrame({ crop, transposes }, components) {
+  "worklet";
+  return transposes
+    ? createFrame(crop.height, crop.width, components)
+    : createFrame(crop.width, crop.height, components);
+}
+
 function createOutputFrame(sourceFrame, { crop, transposes }, coefficientMap) {
   "worklet";
   const components = sourceFrame.components.map((component, index) => {
@@ -38,9 +45,7 @@ function createOutputFrame(sourceFrame, { crop, transposes }, coefficientMap) {
       acTable: completeTable(acTable, TableClass.AC),
     };
   });
-  return transposes
-    ? createFrame(crop.height, crop.width, components)
-    : createFrame(crop.width, crop.height, components);
+  return createCroppedFrame({ crop, transposes }, components);
 }
 
 /**

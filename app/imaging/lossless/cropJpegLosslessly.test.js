@@ -208,13 +208,27 @@ describe.each([
         expect(Buffer.compare(actual, expected)).toBe(0);
       },
     );
-
-    test("is refused when it is short of scan data", async () => {
-      const damaged = Buffer.concat([
-        source.subarray(0, -5000),
-        source.subarray(-2),
-      ]);
-      expect(await cropJpeg(damaged, ALIGNED_CROP)).toBeNull();
-    });
   },
 );
+
+describe("a large JPEG that lacks the end of its scan", () => {
+  function cropDamagedJpeg(crop) {
+    const source = buildLargeJpeg();
+    return cropJpeg(
+      Buffer.concat([source.subarray(0, -5000), source.subarray(-2)]),
+      crop,
+    );
+  }
+
+  test("is refused for a crop that reaches the damage", async () => {
+    expect(
+      await cropDamagedJpeg({ ...ALIGNED_CROP, y: 1200, height: 21 }),
+    ).toBeNull();
+  });
+
+  test("is still cropped above the damage", async () => {
+    expect(await cropDamagedJpeg(ALIGNED_CROP)).toEqual(
+      await cropJpeg(buildLargeJpeg(), ALIGNED_CROP),
+    );
+  });
+});

@@ -17,6 +17,7 @@ import {
   createBitWriter,
   MAX_MCU_BIT_COUNT,
   reserveBits,
+  sliceWords,
 } from "../jpeg/scanBits";
 import { reencodeEdgeBlock } from "./edgeBlock";
 
@@ -141,5 +142,5 @@ export function writeScan(job) {
       endPredictors: [...predictors],
     };
   });
-  return { words: writer.words, rowRuns };
+  return { words: sliceWords(writer.words, 0, writer.position), rowRuns };
 }
