@@ -4,7 +4,7 @@ import { zlibSync } from "fflate";
 import { concatBytes, encodeAscii, encodeInteger } from "../formats/bytes";
 import { PNG_SIGNATURE, readPngChunks } from "../formats/containers/png";
 
-const IMAGE_CHUNK_TYPES = ["IHDR", "PLTE", "tRNS", "IDAT", "IEND"];
+const IMAGE_CHUNK_TYPES = ["IHDR", "PLTE", "tRNS", "IDAT"];
 // The profile's name, its terminator, and compression method 0.
 const ICC_CHUNK_PREFIX = "ICC profile\0\0";
 
@@ -22,27 +22,18 @@ function encodeIccChunk(iccBytes) {
   return encodePngChunk("iCCP", prefix, zlibSync(iccBytes));
 }
 
-/** An encoder writes a chunk every few kilobytes, and each part costs a call to the file system. */
-function mergeAdjacentRanges(ranges) {
-  const merged = [];
-  for (const { start, end } of ranges) {
-    if (merged.at(-1)?.end === start) merged.at(-1).end = end;
-    else merged.push({ start, end });
-  }
-  return merged;
-}
-
-/** The parts of a PNG that holds only the chunks that code the picture, and the given blocks. */
+/** The parts of a PNG whose header holds no metadata but the given blocks. */
 export function replacePngMetadata(bytes, { exifBytes, iccBytes }) {
-  const [header, ...imageChunks] = readPngChunks(bytes).filter(({ type }) =>
-    IMAGE_CHUNK_TYPES.includes(type),
-  );
-  const getBytes = ({ start, end }) => bytes.subarray(start, end);
+  const [header, ...imageParts] = readPngChunks(bytes, "IDAT")
+    .filter(({ type }) => IMAGE_CHUNK_TYPES.includes(type))
+    .map(({ type, start, end }) =>
+      bytes.subarray(start, type === "IDAT" ? bytes.length : end),
+    );
   return [
     encodeAscii(PNG_SIGNATURE),
-    getBytes(header),
+    header,
     ...(iccBytes ? [encodeIccChunk(iccBytes)] : []),
     ...(exifBytes ? [encodePngChunk("eXIf", exifBytes)] : []),
-    ...mergeAdjacentRanges(imageChunks).map(getBytes),
+    ...imageParts,
   ];
 }

@@ -19,8 +19,8 @@ const INFLATE_STEP_BYTES = 2048;
 const EXIF_TEXT_KEYWORDS = ["Raw profile type exif", "Raw profile type APP1"];
 const XMP_KEYWORD = "XML:com.adobe.xmp";
 
-/** Lists chunks through IEND as `{ type, start, dataStart, dataEnd, end }`. The last may be truncated. */
-export function readPngChunks(bytes) {
+/** Lists chunks through the first of `lastType` as `{ type, start, dataStart, dataEnd, end }`. The last may be truncated. */
+export function readPngChunks(bytes, lastType = "IEND") {
   const chunks = [];
   let start = PNG_SIGNATURE.length;
   // A zero type byte is the unwritten part of an interrupted download.
@@ -29,7 +29,7 @@ export function readPngChunks(bytes) {
     const dataStart = start + 8;
     const dataEnd = dataStart + readUint(bytes, start, 4);
     chunks.push({ type, start, dataStart, dataEnd, end: dataEnd + 4 });
-    if (type === "IEND") break;
+    if (type === lastType) break;
     start = dataEnd + 4;
   }
   return chunks;
