@@ -41,6 +41,23 @@ function splitIntoBands(rect, { cellSize, maxBandPixels, runtimeCount }) {
   );
 }
 
+/** `mapJpegBands` for the given `rects`. */
+export async function mapCutRects(
+  runner,
+  { jpegFrame, cutter, rects, margin },
+  processBand,
+) {
+  const results = await mapOnRunner(runner, rects, async (rect) => {
+    const fileRect = clampRect(
+      alignRect(roundRectOutward(rect, margin), cutter.cellSize),
+      getSizeRect(jpegFrame),
+    );
+    const bytes = await cutter.cutRect(fileRect);
+    return bytes && processBand({ bytes, fileRect, rect });
+  });
+  return results.includes(null) ? null : results;
+}
+
 /**
  * Splits `rect` of a JPEG into horizontal bands, and calls `processBand({ bytes, fileRect, rect })` for several
  * at once. `bytes` is a JPEG of `fileRect`, which holds the band's `rect` and `margin` pixels around it.
@@ -54,31 +71,20 @@ export async function mapJpegBands(
 ) {
   const { runner } = services;
   const { jpegFrame } = photo;
-  const frameRect = getSizeRect(jpegFrame);
-  const bottom = Math.min(rect.y + rect.height + margin, frameRect.height);
+  const neededRect = clampRect(
+    roundRectOutward(rect, margin),
+    getSizeRect(jpegFrame),
+  );
   const cutter =
     jpegFrame.restartInterval === 0
-      ? await openIndexedCutter(
-          services,
-          photo,
-          Math.ceil(bottom / jpegFrame.mcuHeight),
-        )
+      ? await openIndexedCutter(services, photo, neededRect)
       : await openRestartCutter(services, photo);
   if (!cutter) return null;
 
-  const { cellSize, cutRect } = cutter;
-  const bandRects = splitIntoBands(rect, {
-    cellSize,
+  const rects = splitIntoBands(rect, {
+    cellSize: cutter.cellSize,
     maxBandPixels,
     runtimeCount: runner.runtimeCount,
   });
-  const results = await mapOnRunner(runner, bandRects, async (bandRect) => {
-    const fileRect = clampRect(
-      alignRect(roundRectOutward(bandRect, margin), cellSize),
-      frameRect,
-    );
-    const bytes = await cutRect(fileRect);
-    return bytes && processBand({ bytes, fileRect, rect: bandRect });
-  });
-  return results.includes(null) ? null : results;
+  return mapCutRects(runner, { jpegFrame, cutter, rects, margin }, processBand);
 }

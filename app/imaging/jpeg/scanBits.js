@@ -68,12 +68,6 @@ function peekBits(words, position) {
   return (words[index] << shift) | ((words[index + 1] >>> 1) >>> (31 - shift));
 }
 
-/** A copy of the words that hold bits `start` to `end`, and of the next one, which a reader also loads. */
-export function sliceWords(words, start, end) {
-  "worklet";
-  return words.slice(start >> 5, (end >> 5) + 2);
-}
-
 export function createBitWriter(bitCapacity) {
   "worklet";
   return { words: new Int32Array(Math.ceil(bitCapacity / 32)), position: 0 };

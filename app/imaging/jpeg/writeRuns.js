@@ -1,5 +1,8 @@
-// A Run is { scanIndex, start, end, startPredictors, endPredictors }: consecutive MCUs between two bit positions
-// of one scan. A DC value is stored relative to the one before it, so only a Run's first MCU is coded again.
+// A Part is { components, words, runs }: bits of a scan, with the tables that code them. A Run is
+// { mcuRow, start, end, startPredictors, endPredictors }: consecutive MCUs of one output row, between two bit
+// positions. A DC value is stored relative to the one before it, so only a Run's first MCU is coded again.
+import { sortBy } from "es-toolkit";
+
 import { isValidDc, writeDcDifference } from "./blockCoding";
 import { completeTable, createEncodeTable, TableClass } from "./huffmanTable";
 import { createMcuReader, readMcu } from "./mcuReader";
@@ -11,9 +14,16 @@ const MAX_ADDED_BIT_COUNT = 3 * 32;
 
 const POSITION_FIELD_COUNT = 3;
 
-/** Resolves to the JPEG of `frame` whose MCUs are `runs` of `scans`, or to null if a DC value is out of range. */
-export function joinRuns(runner, { frame, scans, runs }) {
-  // One typed array, because a worklet runtime is sent any other value by value.
+/** Resolves to the JPEG of `frame`, or to null if a DC value is out of range. `parts` are listed from left to right. */
+export function joinParts(runner, frame, parts) {
+  const scans = parts.map((part) => part.words);
+  const runs = sortBy(
+    parts.flatMap((part, scanIndex) =>
+      part.runs.map((run) => ({ ...run, scanIndex })),
+    ),
+    ["mcuRow", "scanIndex"],
+  );
+  // One typed array, because any other value takes a native call of its own to reach a worklet runtime.
   const runFields = Int32Array.from(
     runs.flatMap((run) => [
       run.scanIndex,
@@ -40,7 +50,7 @@ function unpackRuns(runFields, componentCount) {
   });
 }
 
-/** Job: the work of `joinRuns`. */
+/** Job: the work of `joinParts`. */
 export function writeRuns(Skia, { frame, scans, runFields }) {
   "worklet";
   const runs = unpackRuns(runFields, frame.components.length);

@@ -49,10 +49,10 @@ function createOutputFrame(sourceFrame, { crop, transposes }, coefficientMap) {
 }
 
 /**
- * Job: applies `plan` to the JPEG `bytes`. Returns the result's `components`, the `words` of its scan and a Run
- * for each MCU row, or null if the file is damaged or cannot be cropped exactly.
+ * Job: applies `plan` to the JPEG `bytes`. Returns a Part whose rows begin at `firstMcuRow`, or null if the file is
+ * damaged or cannot be cropped exactly.
  */
-export function cropBlocks(Skia, { bytes, plan }) {
+export function cropBlocks(Skia, { bytes, plan, firstMcuRow }) {
   "worklet";
   const sourceFrame = readFrame(bytes);
   if (!sourceFrame) return null;
@@ -76,6 +76,7 @@ export function cropBlocks(Skia, { bytes, plan }) {
   const outputFrame = createOutputFrame(sourceFrame, plan, coefficientMap);
   const scan = writeScan({
     plan,
+    firstMcuRow,
     words: scanBits.words,
     blockIndexes,
     coefficientMap,

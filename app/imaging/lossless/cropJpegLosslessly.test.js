@@ -180,34 +180,46 @@ describe.each([
   ["no restart markers", false],
   ["restart markers", true],
 ])(
-  "a JPEG with %s that is large enough to be cropped in bands",
+  "a large JPEG with %s has the bytes of a crop in one piece",
   (_, hasRestartMarkers) => {
-    let source;
-    beforeAll(() => {
-      source = buildLargeJpeg({ hasRestartMarkers });
+    async function compareWithOnePiece(plan) {
+      const { services, photo } = storeJpeg(
+        buildLargeJpeg({ hasRestartMarkers }),
+      );
+      // A small photo is not split.
+      const smallPhoto = { ...photo, width: 1, height: 1 };
+      return Buffer.compare(
+        await cropJpegLosslessly(services, photo, plan),
+        await cropJpegLosslessly(services, smallPhoto, plan),
+      );
+    }
+
+    test.each(TRANSFORMS)("after %j", async (transform) => {
+      // The corner that becomes the top left is on the MCU grid, and the opposite edges cut through blocks.
+      const crop = {
+        x: transform.reversesX ? 485 : 480,
+        y: transform.reversesY ? 235 : 224,
+        width: 203,
+        height: 501,
+      };
+      expect(await compareWithOnePiece({ crop, ...transform })).toBe(0);
     });
 
-    test.each([{}, ...TRANSFORMS])(
-      "has the bytes of a crop in one piece after %j",
-      async (transform) => {
-        // The corner that becomes the top left is on the MCU grid, and the opposite edges cut through blocks.
-        const crop = {
-          x: transform.reversesX ? 485 : 480,
-          y: transform.reversesY ? 235 : 224,
-          width: 203,
-          height: 501,
-        };
-        const { services, photo } = storeJpeg(source);
-        // A small photo is not split.
-        const smallPhoto = { ...photo, width: 1, height: 1 };
-        const plan = { crop, ...transform };
-
-        const actual = await cropJpegLosslessly(services, photo, plan);
-
-        const expected = await cropJpegLosslessly(services, smallPhoto, plan);
-        expect(Buffer.compare(actual, expected)).toBe(0);
-      },
-    );
+    test.each([
+      ["both edges cut blocks", { x: 480, y: 224, width: 203, height: 501 }],
+      [
+        "only the right edge cuts blocks",
+        { x: 480, y: 224, width: 203, height: 496 },
+      ],
+      ["no edge cuts blocks", ALIGNED_CROP],
+      [
+        "the crop is smaller than an MCU",
+        { x: 16, y: 16, width: 5, height: 9 },
+      ],
+      ["nothing is cropped", { x: 0, y: 0, width: 1643, height: 1221 }],
+    ])("when %s", async (_, crop) => {
+      expect(await compareWithOnePiece({ crop })).toBe(0);
+    });
   },
 );
 

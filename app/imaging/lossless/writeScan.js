@@ -17,7 +17,6 @@ import {
   createBitWriter,
   MAX_MCU_BIT_COUNT,
   reserveBits,
-  sliceWords,
 } from "../jpeg/scanBits";
 import { reencodeEdgeBlock } from "./edgeBlock";
 
@@ -104,7 +103,7 @@ function createBlockWriter(job, { writer, predictors }, componentIndex) {
   };
 }
 
-/** Encodes every MCU of `job.outputFrame` and returns `{ words, rowRuns }`. */
+/** Encodes every MCU of `job.outputFrame` and returns `{ words, runs }`. */
 export function writeScan(job) {
   "worklet";
   const { components, mcuColumnCount, mcuRowCount } = job.outputFrame;
@@ -129,18 +128,20 @@ export function writeScan(job) {
     }
   }
 
-  const rowRuns = Array.from({ length: mcuRowCount }, (_, mcuRow) => {
+  const runs = Array.from({ length: mcuRowCount }, (_, mcuRow) => {
     const start = writer.position;
     const startPredictors = [...predictors];
     for (let mcuColumn = 0; mcuColumn < mcuColumnCount; mcuColumn++) {
       writeMcu(mcuColumn, mcuRow);
     }
     return {
+      mcuRow: job.firstMcuRow + mcuRow,
       start,
       end: writer.position,
       startPredictors,
       endPredictors: [...predictors],
     };
   });
-  return { words: sliceWords(writer.words, 0, writer.position), rowRuns };
+  // Without the spare capacity, but with the word after the last, which a reader also loads.
+  return { words: writer.words.slice(0, (writer.position >> 5) + 2), runs };
 }
