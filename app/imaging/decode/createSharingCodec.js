@@ -20,12 +20,16 @@ export function createSharingCodec({ codec, files }) {
     return { ...entry.source, close };
   }
 
+  function findSharedEntry(photo, request) {
+    return [...sharedEntries].find(
+      ({ path, source }) => path === photo.path && source.canServe(request),
+    );
+  }
+
   async function decode(photo, request) {
     // A recent edit needs the file, so its absence is still left for the codec to report.
     const hasFile = (await files.getFileSize(photo.path)) !== null;
-    const sharedEntry = [...sharedEntries].find(
-      ({ path, source }) => path === photo.path && source.canServe(request),
-    );
+    const sharedEntry = findSharedEntry(photo, request);
     if (hasFile && sharedEntry) return acquireSource(sharedEntry);
 
     const source = await decodePhoto({ codec, files }, photo, request);
@@ -35,5 +39,10 @@ export function createSharingCodec({ codec, files }) {
     return acquireSource(entry);
   }
 
-  return { decode, createEncoder: (size) => codec.createEncoder(size) };
+  return {
+    decode,
+    hasOpenDecode: (photo, request) =>
+      findSharedEntry(photo, request) !== undefined,
+    createEncoder: (size) => codec.createEncoder(size),
+  };
 }

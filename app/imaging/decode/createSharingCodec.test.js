@@ -60,6 +60,25 @@ it("decodes again for an Original when the picture's decode was lossy", async ()
   expect(decode).toHaveBeenCalledTimes(1);
 });
 
+describe("a size set in which only the larger size needs a new decode", () => {
+  const SIZE_SET = { ...SOCIAL_CROP, extraPresetIds: ["instagram-square"] };
+
+  it("saves the smaller size as a single save does", async () => {
+    const { photo, decode } = await openPhoto(LARGE_AVIF);
+    const [fromSet] = await fixture.savePhoto(photo, SIZE_SET);
+    const [fromSingleSave] = await fixture.savePhoto(photo, SOCIAL_CROP);
+    expect(decode).toHaveBeenCalledTimes(1);
+    expect(Buffer.compare(fromSet.bytes, fromSingleSave.bytes)).toBe(0);
+  });
+
+  it("releases both decodes", async () => {
+    const { photo, picture } = await openPhoto(LARGE_AVIF);
+    await fixture.savePhoto(photo, SIZE_SET);
+    fixture.imaging.disposePicture(picture);
+    expect(listLiveObjects(fixture.services.skia)).toEqual([]);
+  });
+});
+
 it("keeps no decode behind a thumbnail", async () => {
   const { photo, decode } = await openPhoto({}, 32);
   await fixture.savePhoto(photo, { format: "png" });

@@ -1,4 +1,4 @@
-import { Mutex, once, range } from "es-toolkit";
+import { memoize, Mutex, once, range } from "es-toolkit";
 
 import { getMetadataPolicy } from "../../utils/metadataPolicy";
 import { getSlideSize } from "../../utils/outputSize";
@@ -7,14 +7,14 @@ import { writeMetadata } from "../metadata/writeMetadata";
 import { mapConcurrently } from "../runner/mapConcurrently";
 import { encodeCanvas } from "./encodeCanvas";
 import { exportLosslessly } from "./losslessExport";
-import { openScene } from "./openScene";
+import { groupSessionsByDecode, openScene } from "./openScene";
 import { renderSlide } from "./renderSlide";
 
 // A Social file is drawn while the one before it is encoded. Two Original canvases could exhaust memory.
 const CONCURRENT_FILE_COUNT = { original: 1, social: 2 };
 
 /**
- * Produces every file of `editSession` from at most one decode, and awaits
+ * Produces every file of `editSession` from at most one new decode, and awaits
  * `onFile({ parts, session, slideIndex, isLossless })` for each in order.
  */
 export async function renderFiles(services, photo, editSession, onFile) {
@@ -25,17 +25,24 @@ export async function renderFiles(services, photo, editSession, onFile) {
   );
   // Files that were drawn together would also be encoded together, with the other runtimes idle.
   const drawingMutex = new Mutex();
-  let scene = null;
+  const sessionGroups = groupSessionsByDecode(codec, photo, sessions);
+  const openScenes = [];
   let drawnCount = 0;
   let lastDelivery = null;
 
-  const loadScene = once(async () => {
-    scene = await openScene(services, photo, sessions);
+  const loadScene = memoize(async (sessionGroup) => {
+    const scene = await openScene(services, photo, sessionGroup);
+    openScenes.push(scene);
+    return scene;
   });
-  const closeSource = once(() => scene?.source.close());
+  const closeSources = once(() =>
+    openScenes.forEach(({ source }) => source.close()),
+  );
 
   async function renderOutput(output) {
-    await loadScene();
+    const scene = await loadScene(
+      sessionGroups.find((group) => group.includes(output.session)),
+    );
     const encoder = await codec.createEncoder(getSlideSize(output.session));
     try {
       await drawingMutex.acquire();
@@ -43,8 +50,8 @@ export async function renderFiles(services, photo, editSession, onFile) {
         drawingMutex.release(),
       );
       drawnCount += 1;
-      // Encoding takes memory of its own, so the source is released first.
-      if (drawnCount === outputs.length) closeSource();
+      // Encoding takes memory of its own, so the sources are released first.
+      if (drawnCount === outputs.length) closeSources();
       const bytes = await encodeCanvas(encoder, output.session);
       return { bytes, iccBytes: scene.iccBytes, isLossless: false };
     } finally {
@@ -73,5 +80,5 @@ export async function renderFiles(services, photo, editSession, onFile) {
       lastDelivery = deliverOutput(output, lastDelivery);
       return lastDelivery;
     },
-  ).finally(closeSource);
+  ).finally(closeSources);
 }
