@@ -42,12 +42,10 @@ export async function copyMcus(services, { photo, rect }, cropBand) {
   if (!cutter) return null;
 
   const { innerRect, edgeRects } = splitOffEdges(rect, jpegFrame);
-  const edgeParts = await mapCutRects(
-    services.runner,
-    { jpegFrame, cutter, rects: edgeRects, margin: 0 },
-    cropBand,
-  );
-  return edgeParts.includes(null)
-    ? null
-    : [...cutter.listParts(innerRect), ...edgeParts];
+  const edges = { jpegFrame, cutter, rects: edgeRects, margin: 0 };
+  const [edgeParts, innerParts] = await Promise.all([
+    mapCutRects(services.runner, edges, cropBand),
+    cutter.listParts(innerRect),
+  ]);
+  return edgeParts && [...innerParts, ...edgeParts];
 }
