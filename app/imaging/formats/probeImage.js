@@ -1,4 +1,5 @@
 import { AppError, ErrorCode } from "../../utils/errors";
+import { orientSize } from "../decode/orientation";
 import { readExifValues } from "../metadata/readExifValues";
 import { readMetadata } from "../metadata/readMetadata";
 import {
@@ -13,17 +14,9 @@ const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 const ORIGIN_AT_RIGHT = [2, 3, 6, 7];
 const ORIGIN_AT_BOTTOM = [3, 4, 7, 8];
 
-function getUprightSize({ width, height }, orientation) {
-  const isTransposed = orientation >= 5;
-  return isTransposed ? { width: height, height: width } : { width, height };
-}
-
 /** Where a JPEG's MCU boundaries fall in upright pixels: at offset + n × step on each axis. */
 function getBlockGrid({ mcuWidth, mcuHeight }, uprightSize, orientation) {
-  const step = getUprightSize(
-    { width: mcuWidth, height: mcuHeight },
-    orientation,
-  );
+  const step = orientSize({ width: mcuWidth, height: mcuHeight }, orientation);
   return {
     stepX: step.width,
     stepY: step.height,
@@ -58,7 +51,7 @@ export function probeImage(bytes) {
   }
   const exifValues = readExifValues(container.exifBytes);
   const orientation = getOrientation(container, exifValues);
-  const size = getUprightSize(container, orientation);
+  const size = orientSize(container, orientation);
   const needsDecoderConversion = isConvertedByDecoder(container);
   // Copied blocks leave the profile behind, and with it the decoder's color conversion.
   const jpegFrame = needsDecoderConversion

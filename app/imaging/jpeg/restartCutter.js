@@ -43,8 +43,7 @@ async function findIntervalEnds({ files, runner }, photo) {
 export async function openRestartCutter(services, photo) {
   const frame = photo.jpegFrame;
   const cellRowCount = findRestartRowCount(frame);
-  const intervalEnds =
-    cellRowCount && (await findIntervalEnds(services, photo));
+  const intervalEnds = await findIntervalEnds(services, photo);
   if (!intervalEnds) return null;
 
   const countIntervalsAbove = (y) =>
